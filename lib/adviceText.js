@@ -1,0 +1,45 @@
+import { formatList } from './format';
+import { getSymptom } from './symptoms';
+import { formatTemperature } from './temperature';
+
+function listSymptomNames(complaints) {
+	const names = complaints.map(({ symptomCode }) => getSymptom(symptomCode).name.toLowerCase());
+	return formatList([...new Set(names)]);
+}
+
+/** Returns the `title` and `reason` of the advice card for a result of `getAdvice`. */
+export function getAdviceText({ kind, entries }, temperatureUnit) {
+	switch (kind) {
+		case 'warning':
+			return {
+				title: 'Have you called your team?',
+				reason: `What you recorded needs a call, even at night: ${listSymptomNames(entries)}.`,
+			};
+		case 'temperature':
+			return {
+				title: 'Call your team now',
+				reason: `Your temperature was ${formatTemperature(entries[0].temperatureC, temperatureUnit)}. During treatment, this can be an early sign of infection.`,
+			};
+		case 'lowScore':
+			return {
+				title: 'Take your temperature, and call now if you feel unwell',
+				reason: `You rated your well-being ${entries[0].score} out of 10.`,
+			};
+		case 'fall':
+			return {
+				title: 'Call your team today',
+				reason:
+					'You recorded a fall. Call the emergency number if you hit your head or blacked out.',
+			};
+		case 'moderateComplaints':
+			return {
+				title: 'Call your team today',
+				reason: `You have more than one moderate complaint at once: ${listSymptomNames(entries)}.`,
+			};
+		case 'gradeIncrease':
+			return {
+				title: 'Call your team today',
+				reason: `This is new or clearly worse than before: ${listSymptomNames(entries)}.`,
+			};
+	}
+}

@@ -1,0 +1,42 @@
+const FALLBACK_EMERGENCY_NUMBER = '112';
+
+/** The number that reaches an ambulance, by ISO 3166 region, where it is not 112. */
+const REGIONS_BY_EMERGENCY_NUMBER = {
+	'000': ['AU'],
+	101: ['IL'],
+	111: ['NZ'],
+	113: ['NO'],
+	119: ['JP', 'KR', 'TW'],
+	120: ['CN'],
+	131: ['CL'],
+	144: ['AT', 'CH'],
+	192: ['BR'],
+	911: ['US', 'CA', 'MX', 'PR', 'PH'],
+	995: ['SG'],
+	998: ['AE'],
+	999: ['GB', 'GG', 'IM', 'JE', 'IE', 'HK', 'MY', 'KE', 'QA'],
+	1669: ['TH'],
+};
+
+export function getDefaultEmergencyNumber(regionCode) {
+	const match = Object.entries(REGIONS_BY_EMERGENCY_NUMBER).find(([, regionCodes]) =>
+		regionCodes.includes(regionCode),
+	);
+	return match?.[0] ?? FALLBACK_EMERGENCY_NUMBER;
+}
+
+/** Removes spacing, punctuation, invisible format marks and the "(0)" of "+44 (0)20 …". */
+function removeFormatting(phone) {
+	return phone
+		.replace(/(\+\s*\d+\s*)\(0\)/, '$1')
+		.replace(/[\s()./\-\u2010-\u2015\u200E\u200F\u202A-\u202E]/g, '');
+}
+
+export function isDiallable(phone) {
+	return /^\+?\d{2,17}$/.test(removeFormatting(phone));
+}
+
+/** Returns a `tel:` URL of the leading number in `phone`; an extension after it is left out. */
+export function getDialUrl(phone) {
+	return `tel:${removeFormatting(phone).match(/\+?\d+/)?.[0] ?? ''}`;
+}
