@@ -1,0 +1,80 @@
+import { splitIntoChunks } from '@/lib/arrays';
+import { getEntryFields, getEntryTime } from '@/lib/entries';
+import { normalizeSearchText } from '@/lib/searchText';
+
+const ROWS_PER_INSERT = 500;
+
+/**
+ * Returns the entries that `sqlClause` selects, such as 'WHERE time > ? LIMIT 5'. `sqlClause` is a
+ * constant; every value goes in `parameters`.
+ */
+export async function selectEntries(connection, sqlClause, parameters = []) {
+	const rows = await connection.getAllAsync(
+		`SELECT id, entry_type, updated_at, sync_state, fields FROM entries ${sqlClause}`,
+		parameters,
+	);
+	return rows.map((row) => ({
+		id: row.id,
+		entryType: row.entry_type,
+		updatedAt: row.updated_at,
+		syncState: row.sync_state,
+		...JSON.parse(row.fields),
+	}));
+}
+
+/** Returns the entries that exist among `ids`, oldest first. */
+export function readEntriesByIds(connection, ids) {
+	return selectEntries(
+		connection,
+		'WHERE id IN (SELECT value FROM json_each(?)) ORDER BY time, rowid',
+		[JSON.stringify(ids)],
+	);
+}
+
+/** Returns the entries in `[startTime, endTime)`, newest first, of one `entryType` if given. */
+export function listEntries(
+	connection,
+	{ startTime, endTime = Number.MAX_SAFE_INTEGER, entryType },
+) {
+	const rangeClause = 'time >= ? AND time < ? ORDER BY time DESC, rowid DESC';
+	return entryType
+		? selectEntries(connection, `WHERE entry_type = ? AND ${rangeClause}`, [
+				entryType,
+				startTime,
+				endTime,
+			])
+		: selectEntries(connection, `WHERE ${rangeClause}`, [startTime, endTime]);
+}
+
+export async function hasEntries(connection) {
+	return (await connection.getFirstAsync('SELECT 1 FROM entries LIMIT 1')) !== null;
+}
+
+function getRowValues(entry) {
+	return [
+		entry.id,
+		entry.entryType,
+		entry.updatedAt,
+		entry.syncState,
+		getEntryTime(entry),
+		entry.symptomCode ?? entry.type ?? null,
+		normalizeSearchText(entry.name ?? entry.text ?? ''),
+		JSON.stringify(getEntryFields(entry)),
+	];
+}
+
+/** Inserts `entries`, replacing those with the same `id`. The caller has validated them. */
+export async function writeEntries(connection, entries) {
+	for (const chunk of splitIntoChunks(entries, ROWS_PER_INSERT)) {
+		await connection.runAsync(
+			`INSERT OR REPLACE INTO entries
+				(id, entry_type, updated_at, sync_state, time, code, search_text, fields)
+			VALUES ${chunk.map(() => '(?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
+			chunk.flatMap(getRowValues),
+		);
+	}
+}
+
+export async function removeEntry(connection, id) {
+	await connection.runAsync('DELETE FROM entries WHERE id = ?', [id]);
+}
