@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createDatabase } from '@/db/database';
 
+import { createFakeCentre, createFakeNetwork } from './centre';
 import { createFakeNotifier } from './notifier';
 import { createSqliteStore } from './sqliteStore';
 
@@ -50,6 +51,8 @@ export function createTestServices({ databaseStore = createSqliteStore(), ...ove
 		notifier: createFakeNotifier(clock),
 		secureStore: createFakeSecureStore(),
 		launcher: createFakeLauncher(),
+		centre: createFakeCentre(),
+		network: createFakeNetwork(),
 		crypto: {
 			createId: randomUUID,
 			createSecret: () => randomBytes(32).toString('hex'),
