@@ -4,11 +4,10 @@ const { parseArgs } = require('node:util');
 
 const { initializeApp } = require('firebase-admin/app');
 const { getFirestore } = require('firebase-admin/firestore');
-const QRCode = require('qrcode');
 const { z } = require('zod');
 
 const { createLinkCode, registerCentre, revokePatient } = require('./centres');
-const { formatCode, getQrPayload } = require('./linkCodes');
+const { formatCode, writeQrPicture } = require('./linkCodes');
 
 const DAY_MS = 86_400_000;
 const MAX_VALID_DAYS = 365;
@@ -50,7 +49,7 @@ async function runCode(firestore, { centre, study, patient, days, output }) {
 		expiresAt,
 	});
 	const picturePath = path.resolve(output, `${patientRef}.png`);
-	await QRCode.toFile(picturePath, getQrPayload(code), { width: 600 });
+	await writeQrPicture(picturePath, code);
 	console.log(`Patient reference: ${patientRef}
 Study: ${studyId ?? 'none'}
 Code: ${formatCode(code)}

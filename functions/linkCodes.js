@@ -1,5 +1,7 @@
 const { createHash, randomInt } = require('node:crypto');
 
+const QRCode = require('qrcode');
+
 /** Crockford's base32. The app parses this format in lib/linkCode.js. */
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CODE_LENGTH = 26;
@@ -24,6 +26,10 @@ function getQrPayload(code) {
 	return `LINDEN1:${code}`;
 }
 
+function writeQrPicture(pngPath, code) {
+	return QRCode.toFile(pngPath, getQrPayload(code), { width: 600 });
+}
+
 /** The document ID is a hash, so a copy of the database holds no usable code. */
 function getCodeReference(firestore, code) {
 	return firestore.collection('linkCodes').doc(getSha256(code));
@@ -41,4 +47,5 @@ module.exports = {
 	getCodeReference,
 	getLinkId,
 	getQrPayload,
+	writeQrPicture,
 };

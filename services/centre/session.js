@@ -1,6 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence, signInWithCustomToken, signOut } from 'firebase/auth';
-import { doc, getDoc, getFirestore, writeBatch } from 'firebase/firestore/lite';
+import { doc, getDoc, getFirestore, setLogLevel, writeBatch } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
 import { buildEntryDocument } from '@/lib/entryDocument';
@@ -11,6 +11,9 @@ import { applyTimeout } from './timeout';
 
 /** Firestore's codes for a request that it understood and will never accept as it is. */
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
+
+// By default Firestore prints a failed request, entries included, to the device's log.
+setLogLevel('silent');
 
 let sessionCount = 0;
 

@@ -1,7 +1,7 @@
 import { LINK_CREDENTIAL } from '@/test/fakes/centre';
 import { writeCredential } from '@/workflows/linkCredential';
 
-import { CENTRE_LINK, createDiary } from './diary';
+import { buildNote, CENTRE_LINK, createDiary } from './diary';
 
 /** As `createDiary`, for a patient linked to the fake centre. `entries` are pending. */
 export async function createLinkedDiary({ settings, ...options } = {}) {
@@ -11,4 +11,9 @@ export async function createLinkedDiary({ settings, ...options } = {}) {
 	});
 	await writeCredential(services, LINK_CREDENTIAL);
 	return services;
+}
+
+/** Returns drafts with the IDs 'note-0', 'note-1' and so on. */
+export function buildNotes(count) {
+	return Array.from({ length: count }, (_, index) => buildNote({ id: `note-${index}` }));
 }

@@ -1,14 +1,10 @@
 import { buildNote, createDiary, readAllEntries } from '@/test/support/diary';
-import { createLinkedDiary } from '@/test/support/linkedDiary';
+import { buildNotes, createLinkedDiary } from '@/test/support/linkedDiary';
 import { deleteEntry } from '@/workflows/deleteEntry';
 import { deleteCredential } from '@/workflows/linkCredential';
 import { saveEntries } from '@/workflows/saveEntries';
 import { syncEntries } from '@/workflows/syncEntries';
 import { loadSyncStatus, withdrawItem } from '@/workflows/syncStatus';
-
-function buildNotes(count) {
-	return Array.from({ length: count }, (_, index) => buildNote({ id: `note-${index}` }));
-}
 
 async function readSyncStates(services) {
 	return (await readAllEntries(services)).map(({ syncState }) => syncState);
