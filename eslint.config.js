@@ -70,7 +70,14 @@ module.exports = defineConfig([
 	restrictImports(['services/**'], ['app', 'components', 'hooks', 'workflows', 'dev', 'test']),
 	restrictImports(['index.js', 'registerApp.jsx'], ['dev', 'test']),
 	{
-		files: ['*.config.js', 'dev/**', 'functions/**', '.ci/**', ...TEST_FILES],
+		files: [
+			'*.config.js',
+			'createMetroConfig.js',
+			'dev/**',
+			'functions/**',
+			'.ci/**',
+			...TEST_FILES,
+		],
 		languageOptions: { globals: globals.node },
 	},
 	{

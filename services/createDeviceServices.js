@@ -1,0 +1,35 @@
+import { Appearance } from 'react-native';
+
+import { createDatabase } from '@/db/database';
+
+import { clock } from './clock';
+import { crypto } from './crypto';
+import { DateTimePicker } from './DateTimePicker';
+import { encryptedDatabaseStore } from './encryptedDatabaseStore';
+import { files } from './files';
+import { haptics } from './haptics';
+import { launcher } from './launcher';
+import { readLocale } from './locale';
+import { createNotifier } from './notifier';
+import { printer } from './printer';
+import { secureStore } from './secureStore';
+
+export function createDeviceServices() {
+	return {
+		clock,
+		crypto,
+		database: createDatabase(encryptedDatabaseStore),
+		DateTimePicker,
+		files,
+		haptics,
+		launcher,
+		locale: readLocale(),
+		notifier: createNotifier(clock),
+		printer,
+		secureStore,
+		/** Makes the keyboard and native pickers follow the profile's `appearance`. */
+		setSystemColorScheme(appearance) {
+			Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+		},
+	};
+}

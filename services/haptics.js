@@ -1,0 +1,14 @@
+import * as Haptics from 'expo-haptics';
+
+/** Feedback is optional: a device without a vibrator rejects, and the action still succeeds. */
+function ignoreFailure(promise) {
+	promise.catch(() => {});
+}
+
+export const haptics = {
+	signalSelection: () => ignoreFailure(Haptics.selectionAsync()),
+	signalSuccess: () =>
+		ignoreFailure(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
+	signalWarning: () =>
+		ignoreFailure(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning)),
+};
