@@ -7,8 +7,8 @@ import { FEVER_TEMPERATURE_C, isWarningEntry } from './warning';
 /** How far back `findAdviceReasons` reads: 24 hours of reasons, and the week before each. */
 export const ADVICE_HISTORY_MS = millisecondsInDay + millisecondsInWeek;
 
-const RAISED_TEMPERATURE_C = 37.5;
-const LOW_TEMPERATURE_C = 36;
+export const RAISED_TEMPERATURE_C = 37.5;
+export const LOW_TEMPERATURE_C = 36;
 const LOW_SCORE = 2;
 
 /** Whether `temperatureC` needs a call although it is below the fever threshold. */

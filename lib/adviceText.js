@@ -1,3 +1,4 @@
+import { LOW_TEMPERATURE_C, RAISED_TEMPERATURE_C } from './advice';
 import { formatList } from './format';
 import { getSymptom } from './symptoms';
 import { formatTemperature } from './temperature';
@@ -42,4 +43,17 @@ export function getAdviceText({ kind, entries }, temperatureUnit) {
 				reason: `This is new or clearly worse than before: ${listSymptomNames(entries)}.`,
 			};
 	}
+}
+
+/** The lines under "Call now if" in Get help. */
+export function getCallNowLines(temperatureUnit) {
+	const raisedTemperature = formatTemperature(RAISED_TEMPERATURE_C, temperatureUnit);
+	const lowTemperature = formatTemperature(LOW_TEMPERATURE_C, temperatureUnit);
+	return [
+		`your temperature is ${raisedTemperature} or more, or below ${lowTemperature}`,
+		'you feel unwell, shivery or confused, at any temperature',
+		'you cannot keep drinks down, or have diarrhoea 4 or more times in a day',
+		'you are newly short of breath, or one arm or leg is swollen',
+		'you have bleeding, unexplained bruises or severe pain',
+	];
 }

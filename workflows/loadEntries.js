@@ -1,6 +1,6 @@
 import { listEntries, readEntriesByIds } from '@/db/entries';
 import { getUniqueBy } from '@/lib/arrays';
-import { getRecentRange } from '@/lib/days';
+import { getDayRange, getRecentRange } from '@/lib/days';
 
 const RECENT_COMPLAINT_DAYS = 14;
 
@@ -25,4 +25,10 @@ export async function loadRecentComplaints({ database, clock }) {
 	return getUniqueBy(complaints, ({ symptomCode }) => symptomCode).filter(({ symptomCode }) =>
 		presentSymptomCodes.has(symptomCode),
 	);
+}
+
+/** Call it inside a database task. */
+export async function hasWellbeingOn(connection, day) {
+	const entries = await listEntries(connection, { ...getDayRange(day), entryType: 'wellbeing' });
+	return entries.length > 0;
 }

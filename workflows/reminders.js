@@ -1,7 +1,7 @@
-import { listEntries } from '@/db/entries';
 import { readSettings } from '@/db/settings';
-import { getDay, getDayRange } from '@/lib/days';
+import { getDay } from '@/lib/days';
 
+import { hasWellbeingOn } from './loadEntries';
 import { updateSettings } from './settings';
 
 /**
@@ -17,18 +17,15 @@ export async function switchReminder(services, reminderOn) {
 	return isPermitted;
 }
 
-/** Returns the stored state that decides the pending reminders. */
-export function loadReminderPlan({ database, clock }) {
+/** Returns the state that decides the pending reminders. */
+export async function loadReminderPlan({ database, clock, notifier }) {
+	const isPermitted = (await notifier.permissionState()) === 'granted';
 	return database.read(async (connection) => {
 		const { profile } = await readSettings(connection);
-		const wellbeingEntries = await listEntries(connection, {
-			...getDayRange(getDay(clock.getNow())),
-			entryType: 'wellbeing',
-		});
 		return {
-			reminderOn: profile?.reminderOn ?? false,
+			reminderOn: isPermitted && Boolean(profile?.reminderOn),
 			reminderTime: profile?.reminderTime,
-			skipToday: wellbeingEntries.length > 0,
+			skipToday: await hasWellbeingOn(connection, getDay(clock.getNow())),
 		};
 	});
 }

@@ -2,7 +2,7 @@ import { readSettings, writeSettings } from '@/db/settings';
 import { getDefaultEmergencyNumber } from '@/lib/phoneNumbers';
 import { DEFAULT_REMINDER_TIME } from '@/lib/reminders';
 
-function createDefaultProfile({ clock, crypto, locale }) {
+export function createDefaultProfile({ clock, crypto, locale }) {
 	return {
 		id: crypto.createId(),
 		reminderTime: DEFAULT_REMINDER_TIME,

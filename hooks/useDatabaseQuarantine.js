@@ -1,0 +1,9 @@
+import { useChangeErrorToast } from './useStoredSettings';
+import { useWorkflowMutation } from './useWorkflow';
+
+/** Sets an unreadable database aside, so that the next query starts an empty diary. */
+export function useDatabaseQuarantine() {
+	return useWorkflowMutation(({ database }) => database.quarantine(), {
+		onError: useChangeErrorToast(),
+	});
+}
