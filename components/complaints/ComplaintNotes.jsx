@@ -1,0 +1,59 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useFormState } from 'react-hook-form';
+
+import { CallButton } from '@/components/contacts/CallButton';
+import { IconLine, Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useSettings } from '@/context/SettingsContext';
+import { parseTemperature } from '@/lib/temperature';
+import { getHighestWarningLevel } from '@/lib/warning';
+
+export function RedFlag({ text }) {
+	return (
+		<IconLine icon={TriangleAlert} color="destructive" variant="secondary" textColor="destructive">
+			{text}
+		</IconLine>
+	);
+}
+
+export function UnwellNote() {
+	return (
+		<Text variant="secondary" className="text-center">
+			Feeling unwell is always a reason to call.
+		</Text>
+	);
+}
+
+/**
+ * Validation never hides a warning: this shows while Save is refused and one of `rows`
+ * (`{ symptomCode, grade, temperatureText }`, as entered) would warn.
+ */
+export function RefusedSaveAdvice({ rows }) {
+	const { temperatureUnit } = useSettings().profile;
+	const { root, ...fieldErrors } = useFormState().errors;
+	const level = getHighestWarningLevel(
+		rows.map(({ symptomCode, grade, temperatureText }) => ({
+			symptomCode,
+			grade: grade ?? 0,
+			temperatureC: parseTemperature(temperatureText, temperatureUnit).temperatureC,
+		})),
+	);
+	if (level === 'none' || Object.keys(fieldErrors).length === 0) {
+		return null;
+	}
+	const isEmergency = level === 'emergency';
+	return (
+		<Notice
+			role="alert"
+			tone="destructive"
+			icon={TriangleAlert}
+			title={
+				isEmergency
+					? 'Not saved yet. Call the emergency number now.'
+					: 'Not saved yet. Call your team now.'
+			}
+		>
+			<CallButton isEmergency={isEmergency} variant="destructive" />
+		</Notice>
+	);
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { GradeBadge } from '@/components/complaints/GradeBadge';
+import { getSymptomIcon } from '@/components/complaints/symptomIcons';
+import { Icon, IconTile } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getScoreIcon } from '@/components/wellbeing/scoreIcons';
+import { useSettings } from '@/context/SettingsContext';
+import { getEntryTime } from '@/lib/entries';
+import { getEntryDetail, getEntryTitle } from '@/lib/entryText';
+import { formatClockTime } from '@/lib/format';
+import { GRADE_LABELS } from '@/lib/labels';
+import { isWarningEntry } from '@/lib/warning';
+
+import { ENTRY_APPEARANCE } from './entryAppearance';
+
+function getEntryIcon(entry) {
+	switch (entry.entryType) {
+		case 'wellbeing':
+			return getScoreIcon(entry.score);
+		case 'complaint':
+			return getSymptomIcon(entry.symptomCode);
+		default:
+			return ENTRY_APPEARANCE[entry.entryType].icon;
+	}
+}
+
+/** An entry in a list. Tapping it opens its form, where it can be edited or deleted. */
+export function EntryRow({ entry }) {
+	const { profile } = useSettings();
+	const title = getEntryTitle(entry, profile.temperatureUnit);
+	const detail = getEntryDetail(entry);
+	const time = formatClockTime(getEntryTime(entry));
+	const isComplaint = entry.entryType === 'complaint';
+	const isWarning = isWarningEntry(entry);
+	const labelParts = [
+		title,
+		isComplaint && `grade ${entry.grade}, ${GRADE_LABELS[entry.grade]}`,
+		isWarning && 'warning',
+		detail,
+		time,
+	];
+
+	return (
+		<Touchable
+			label={labelParts.filter(Boolean).join(', ')}
+			accessibilityHint="Opens the entry to edit or delete it"
+			className="min-h-16 flex-row items-center gap-3 px-3.5 py-2.5"
+			onPress={() => router.navigate({ pathname: `/${entry.entryType}`, params: { id: entry.id } })}
+		>
+			<IconTile icon={getEntryIcon(entry)} tone={ENTRY_APPEARANCE[entry.entryType].tone} />
+			<View className="flex-1 gap-0.5">
+				<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+					<Text variant="strong" className="max-w-full">
+						{title}
+					</Text>
+					<Text variant="secondary">{time}</Text>
+				</View>
+				{isComplaint && (
+					<View className="flex-row items-center gap-1.5">
+						<GradeBadge grade={entry.grade} />
+						{isWarning && <Icon icon={TriangleAlert} color="destructive" size={17} />}
+					</View>
+				)}
+				{detail !== '' && (
+					<Text variant="secondary" numberOfLines={3}>
+						{detail}
+					</Text>
+				)}
+			</View>
+		</Touchable>
+	);
+}

@@ -1,0 +1,47 @@
+import { PortalHost } from '@rn-primitives/portal';
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { Toast } from '@/components/ui/Toast';
+import { OverlayProvider, useOverlayState } from '@/context/OverlayProvider';
+import { ThemeProvider, useTheme } from '@/context/ThemeProvider';
+
+function getNavigationTheme({ isDark, colors }) {
+	const baseTheme = isDark ? DarkTheme : DefaultTheme;
+	return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+function ThemedFrame({ children }) {
+	const theme = useTheme();
+	const { toast, confirmation } = useOverlayState();
+	return (
+		<NavigationThemeProvider value={getNavigationTheme(theme)}>
+			<StatusBar style={theme.isDark ? 'light' : 'dark'} />
+			<View aria-hidden={confirmation !== null} className="flex-1 bg-background">
+				{children}
+			</View>
+			{confirmation && <ConfirmationDialog {...confirmation} />}
+			<PortalHost />
+			{toast && <Toast toast={toast} />}
+		</NavigationThemeProvider>
+	);
+}
+
+/** The theme and overlays that every screen needs, including the error screens. */
+export function AppFrame({ appearance, children }) {
+	useEffect(() => {
+		hideSplashScreen();
+	}, []);
+
+	return (
+		<ThemeProvider appearance={appearance}>
+			<OverlayProvider>
+				<ThemedFrame>{children}</ThemedFrame>
+			</OverlayProvider>
+		</ThemeProvider>
+	);
+}
