@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const createMetroConfig = require('../createMetroConfig');
+
+const config = createMetroConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+// expo-sqlite runs on WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
