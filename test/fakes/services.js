@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { createDatabase } from '@/db/database';
 
 import { createFakeCentre, createFakeNetwork } from './centre';
+import { createFakeFiles } from './files';
 import { createFakeNotifier } from './notifier';
 import { createSqliteStore } from './sqliteStore';
 
@@ -44,6 +45,7 @@ function createFakeLauncher() {
 /** Returns the services of a fresh install, on real SQLite. `databaseStore` injects failures. */
 export function createTestServices({ databaseStore = createSqliteStore(), ...overrides } = {}) {
 	const clock = createFakeClock();
+	const files = createFakeFiles();
 	return {
 		clock,
 		databaseStore,
@@ -51,6 +53,8 @@ export function createTestServices({ databaseStore = createSqliteStore(), ...ove
 		notifier: createFakeNotifier(clock),
 		secureStore: createFakeSecureStore(),
 		launcher: createFakeLauncher(),
+		files,
+		printer: { printToFile: files.writeTemporaryFile },
 		centre: createFakeCentre(),
 		network: createFakeNetwork(),
 		crypto: {

@@ -1,0 +1,29 @@
+/** Records temporary and shared files. `pickedFile` is `{ name, text }`, or `null` to cancel. */
+export function createFakeFiles() {
+	const files = {
+		temporaryFiles: new Map(),
+		sharedFiles: [],
+		pickedFile: null,
+
+		async writeTemporaryFile(fileName, text) {
+			const uri = `file:///cache/${fileName}`;
+			files.temporaryFiles.set(uri, text);
+			return uri;
+		},
+
+		async shareFile(uri, mimeType) {
+			files.sharedFiles.push({ uri, mimeType, text: files.temporaryFiles.get(uri) });
+		},
+
+		async pickFile() {
+			if (files.pickedFile === null) {
+				return null;
+			}
+			const { name, text } = files.pickedFile;
+			return { name, byteCount: Buffer.byteLength(text), readText: async () => text };
+		},
+
+		deleteTemporaryFiles: async () => files.temporaryFiles.clear(),
+	};
+	return files;
+}
