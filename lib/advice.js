@@ -4,7 +4,7 @@ import { filterEntries, getEntryTime } from './entries';
 import { getSymptom } from './symptoms';
 import { FEVER_TEMPERATURE_C, isWarningEntry } from './warning';
 
-/** How far back `findAdviceReasons` reads: 24 hours of reasons, and the week before each. */
+/** How far back `getAdvice` reads: 24 hours of reasons, and the week before each. */
 export const ADVICE_HISTORY_MS = millisecondsInDay + millisecondsInWeek;
 
 export const RAISED_TEMPERATURE_C = 37.5;
@@ -33,9 +33,13 @@ function getPreviousGrade(complaint, history) {
 	return previousComplaint?.grade ?? 0;
 }
 
+export function filterLast24Hours(entries, now) {
+	return entries.filter((entry) => now - getEntryTime(entry) <= millisecondsInDay);
+}
+
 /** Returns every `{ kind, entries }` that applies, most urgent first. `entries` is newest first. */
-export function findAdviceReasons(entries, now) {
-	const recentEntries = entries.filter((entry) => now - getEntryTime(entry) <= millisecondsInDay);
+function findAdviceReasons(entries, now) {
+	const recentEntries = filterLast24Hours(entries, now);
 	const complaints = filterEntries(recentEntries, 'complaint');
 	const acuteComplaints = complaints.filter(
 		({ symptomCode }) => getSymptom(symptomCode).emergencyAtGrade !== null,

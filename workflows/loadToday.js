@@ -1,6 +1,6 @@
 import { hasEntries, listEntries } from '@/db/entries';
 import { readSettings } from '@/db/settings';
-import { ADVICE_HISTORY_MS, getAdvice } from '@/lib/advice';
+import { ADVICE_HISTORY_MS, filterLast24Hours, getAdvice } from '@/lib/advice';
 import { getDay, getDayRange } from '@/lib/days';
 import { filterEntries, getEntryTime } from '@/lib/entries';
 import { buildWellbeingSeries } from '@/lib/trends';
@@ -23,6 +23,9 @@ export function loadToday({ database, clock }) {
 			),
 			week: buildWellbeingSeries(filterEntries(recentEntries, 'wellbeing'), { now, dayCount: 7 }),
 			advice: getAdvice({ entries: recentEntries, now, dismissedKeys: dismissedAdviceKeys }),
+			presentComplaints: filterLast24Hours(recentEntries, now)
+				.filter(({ grade }) => grade >= 1)
+				.sort((first, second) => second.grade - first.grade),
 			cycleDay: await readCycleDay(connection, today),
 		};
 	});

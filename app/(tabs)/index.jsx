@@ -7,6 +7,7 @@ import { CheckInCard } from '@/components/today/CheckInCard';
 import { TodayChips } from '@/components/today/TodayChips';
 import { TodayEntries } from '@/components/today/TodayEntries';
 import { TodayPrompts } from '@/components/today/TodayPrompts';
+import { TopicLinks } from '@/components/today/TopicLinks';
 import { Button } from '@/components/ui/Button';
 import { ScreenHeader, TabScreen } from '@/components/ui/Screen';
 import { QueryContent } from '@/components/ui/States';
@@ -34,11 +35,12 @@ export default function TodayScreen() {
 		<TabScreen floatingButton={<AddButton />}>
 			<ScreenHeader title="Today" overline={formatLongDate(today, today)} action={helpButton} />
 			<QueryContent query={query}>
-				{({ cycleDay, advice, week, isDiaryEmpty, entries }) => (
+				{({ cycleDay, advice, week, isDiaryEmpty, presentComplaints, entries }) => (
 					<>
 						<TodayChips cycleDay={cycleDay} />
 						{advice && <AdviceCard advice={advice} />}
 						<CheckInCard week={week} isDiaryEmpty={isDiaryEmpty} />
+						<TopicLinks complaints={presentComplaints} />
 						<TodayPrompts />
 						{!isDiaryEmpty && <TodayEntries entries={entries} />}
 					</>

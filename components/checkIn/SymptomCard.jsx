@@ -58,6 +58,10 @@ export function SymptomCard({ rowIndex, symptom, previousGrade, wasJustPicked })
 					{getStatusText(grade, previousGrade)}
 				</Text>
 			</Touchable>
+			{symptom.asksTemperature && <TemperatureField name={`rows.${rowIndex}.temperatureText`} />}
+			{symptom.code === OTHER_SYMPTOM_CODE && (
+				<TextField name={`rows.${rowIndex}.text`} label="What is the complaint?" multiline />
+			)}
 			{isExpanded ? (
 				<GradeOptions
 					symptom={symptom}
@@ -82,10 +86,6 @@ export function SymptomCard({ rowIndex, symptom, previousGrade, wasJustPicked })
 			)}
 			<FieldError message={fieldState.error?.message} />
 			{grade > 0 && symptom.redFlagText && <RedFlag text={symptom.redFlagText} />}
-			{symptom.asksTemperature && <TemperatureField name={`rows.${rowIndex}.temperatureText`} />}
-			{symptom.code === OTHER_SYMPTOM_CODE && (
-				<TextField name={`rows.${rowIndex}.text`} label="What is the complaint?" multiline />
-			)}
 		</Card>
 	);
 }

@@ -4,6 +4,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
 
+import { AboutRow } from '@/components/info/AboutRow';
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -64,6 +65,7 @@ export function PreferencesSection() {
 					options={APPEARANCE_OPTIONS}
 				/>
 			</RowGroup>
+			<AboutRow />
 		</Section>
 	);
 }

@@ -28,9 +28,9 @@ export function Notice({ tone, icon = CircleAlert, title, message, children, ...
 }
 
 /** A line of a list, marked with `icon`. */
-export function IconLine({ icon, color, variant = 'body', textColor, children }) {
+export function IconLine({ icon, color, variant = 'body', textColor, role, children }) {
 	return (
-		<View className="flex-row gap-2.5">
+		<View role={role} className="flex-row gap-2.5">
 			<Icon icon={icon} color={color} size={18} className="pt-0.5" />
 			<Text variant={variant} color={textColor} className="flex-1">
 				{children}

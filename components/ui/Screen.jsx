@@ -74,17 +74,17 @@ function BackButton({ label }) {
 	return (
 		<Button
 			label={label}
-			aria-label={`Back to ${label}`}
+			aria-label={label === 'Back' ? label : `Back to ${label}`}
 			icon={ChevronLeft}
 			variant="ghost"
 			size="pill"
-			className="mt-1 gap-1 self-start"
+			className="mt-1 gap-1 self-start pl-3"
 			onPress={useGoBack()}
 		/>
 	);
 }
 
-/** A full screen without the tab bar. `backLabel` names the screen that its back button opens. */
+/** A full screen without the tab bar. `backLabel` is 'Back', or the one screen that leads here. */
 export function Page({ backLabel, footer, children }) {
 	const insets = useSafeAreaInsets();
 	return (

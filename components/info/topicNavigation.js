@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openTopic({ id }) {
+	router.navigate(`/topic/${id}`);
+}
