@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 /** iOS: a wheel below the field. It reports each change, and stays until the field closes it. */
-function WheelPicker({ label, mode, value, minimumDate, maximumDate, onChange }) {
+export function WheelPicker({ label, mode, value, minimumDate, maximumDate, onChange }) {
 	return (
 		<NativePicker
 			accessibilityLabel={label}
@@ -33,7 +33,7 @@ function openDialog(options) {
 }
 
 /** Android has no combined mode, so 'datetime' opens the date dialog and then the time dialog. */
-function DialogPicker({ mode, value, minimumDate, maximumDate, onChange, onClose }) {
+export function DialogPicker({ mode, value, minimumDate, maximumDate, onChange, onClose }) {
 	const openDialogs = useEffectEvent(async () => {
 		const date =
 			mode === 'time' ? value : await openDialog({ mode: 'date', value, minimumDate, maximumDate });

@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 
 /** Feedback is optional: a device without a vibrator rejects, and the action still succeeds. */
 function ignoreFailure(promise) {
-	promise.catch(() => {});
+	return promise.catch(() => {});
 }
 
 export const haptics = {
