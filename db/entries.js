@@ -46,6 +46,21 @@ export function listEntries(
 		: selectEntries(connection, `WHERE ${rangeClause}`, [startTime, endTime]);
 }
 
+/** Returns the latest entry of each medicine name since `startTime`, newest first. */
+export function listLatestMedications(connection, { startTime }) {
+	// With MAX(), SQLite takes the bare column `rowid` from the row that holds the maximum.
+	return selectEntries(
+		connection,
+		`WHERE rowid IN (
+			SELECT latest_rowid FROM (
+				SELECT rowid AS latest_rowid, MAX(time) FROM entries
+				WHERE entry_type = 'medication' AND time >= ? GROUP BY search_text
+			)
+		) ORDER BY time DESC, rowid DESC`,
+		[startTime],
+	);
+}
+
 export async function hasEntries(connection) {
 	return (await connection.getFirstAsync('SELECT 1 FROM entries LIMIT 1')) !== null;
 }

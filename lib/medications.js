@@ -1,7 +1,10 @@
 import medications from '@/content/medications.json';
-import { matchesWordPrefixes, splitSearchWords } from '@/lib/searchText';
+import { matchesWordPrefixes, normalizeSearchText, splitSearchWords } from '@/lib/searchText';
 
 const MAX_RESULT_COUNT = 8;
+
+const STRENGTH_UNITS =
+	'mg mcg µg ug ml g iu x units micrograms milligrams tablets tabs capsules drops'.split(' ');
 
 // Match rules in descending rank. `joinedWords` has no separators, so "5fu" equals "5-FU".
 const MATCH_RULES = [matchesWholeName, matchesNamePrefix, matchesNameWords, matchesGenericName];
@@ -15,6 +18,33 @@ let searchIndex;
  */
 export function searchMedications(query) {
 	const words = splitSearchWords(query);
+	const nameWords = removeStrengthWords(words);
+	// The whole query goes first, because a number can be part of a name, as in "5-FU".
+	const matches = findMatches(words);
+	return matches.length === 0 && nameWords.length < words.length ? findMatches(nameWords) : matches;
+}
+
+/** Returns the item of the bundled list that is called `name`, with or without a strength. */
+export function findMedication(name) {
+	const [medication] = searchMedications(name);
+	return medication && getNameKey(medication.name) === getNameKey(name) ? medication : undefined;
+}
+
+/** Returns `name` without case, accents, separators and strength, for comparing two names. */
+export function getNameKey(name) {
+	return removeStrengthWords(splitSearchWords(name)).join('') || normalizeSearchText(name);
+}
+
+/** Drops numbers ("500mg") and the units that follow one, complete or partly typed ("500 m"). */
+export function removeStrengthWords(words) {
+	const isNumber = (word) => /^\d/.test(word);
+	const isUnit = (word) => STRENGTH_UNITS.some((unit) => unit.startsWith(word));
+	return words.filter(
+		(word, index) => !isNumber(word) && !(isUnit(word) && words.slice(0, index).some(isNumber)),
+	);
+}
+
+function findMatches(words) {
 	if (words.length === 0) {
 		return [];
 	}
