@@ -61,6 +61,38 @@ export function listLatestMedications(connection, { startTime }) {
 	);
 }
 
+/** Returns `[{ rangeIndex, entryType, entryCount }]` for `ranges` of `{ startTime, endTime }`. */
+export function countEntriesByRange(connection, ranges) {
+	// CROSS JOIN fixes the loop order, so that each range is one search of the time index.
+	return connection.getAllAsync(
+		`SELECT ranges.key AS rangeIndex, entry_type AS entryType, COUNT(*) AS entryCount
+		FROM json_each(?) AS ranges CROSS JOIN entries
+		WHERE time >= ranges.value ->> 'startTime' AND time < ranges.value ->> 'endTime'
+		GROUP BY ranges.key, entry_type`,
+		[JSON.stringify(ranges)],
+	);
+}
+
+/** `instr` has no wildcards, so `%` and `_` in `word` are plain text. */
+function buildTermCondition({ word, codesByType }) {
+	const codeFilters = Object.entries(codesByType).filter(([, codes]) => codes.length > 0);
+	const codeClause = ' OR (entry_type = ? AND code IN (SELECT value FROM json_each(?)))';
+	return {
+		sql: `(instr(search_text, ?) > 0${codeClause.repeat(codeFilters.length)})`,
+		parameters: [word, ...codeFilters.flatMap(([type, codes]) => [type, JSON.stringify(codes)])],
+	};
+}
+
+/** Returns the newest `limit` entries that match all `terms` of `parseDiaryQuery` (at least one). */
+export function searchEntries(connection, { terms, limit }) {
+	const conditions = terms.map(buildTermCondition);
+	return selectEntries(
+		connection,
+		`WHERE ${conditions.map(({ sql }) => sql).join(' AND ')} ORDER BY time DESC, rowid DESC LIMIT ?`,
+		[...conditions.flatMap(({ parameters }) => parameters), limit],
+	);
+}
+
 export async function hasEntries(connection) {
 	return (await connection.getFirstAsync('SELECT 1 FROM entries LIMIT 1')) !== null;
 }
