@@ -1,3 +1,4 @@
+import { CentreCard } from '@/components/link/CentreCard';
 import { DataSection } from '@/components/settings/DataSection';
 import { PreferencesSection } from '@/components/settings/PreferencesSection';
 import { ReminderSection } from '@/components/settings/ReminderSection';
@@ -7,6 +8,7 @@ export default function SettingsScreen() {
 	return (
 		<TabScreen>
 			<ScreenHeader title="Settings" />
+			<CentreCard />
 			<ReminderSection />
 			<DataSection />
 			<PreferencesSection />

@@ -1,4 +1,5 @@
 import { FormSheet } from '@/components/form/FormSheet';
+import { LocalEntryNote } from '@/components/sync/LocalEntryNote';
 import { useServices } from '@/context/ServicesProvider';
 import { useSettings } from '@/context/SettingsContext';
 import { useDeleteEntry, useSaveEntries } from '@/hooks/useEntries';
@@ -38,6 +39,7 @@ export function EntryFormSheet({ entryType, entry, shouldSave, children, ...shee
 			deletion={deletion}
 			{...sheetProps}
 		>
+			{entry?.syncState === 'local' && !sheetProps.isPicking && <LocalEntryNote />}
 			{children}
 		</FormSheet>
 	);

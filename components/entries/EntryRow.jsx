@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { GradeBadge } from '@/components/complaints/GradeBadge';
 import { getSymptomIcon } from '@/components/complaints/symptomIcons';
+import { ENTRY_SYNC_MARKS } from '@/components/sync/syncMarks';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -30,18 +31,20 @@ function getEntryIcon(entry) {
 
 /** An entry in a list. Tapping it opens its form, where it can be edited or deleted. */
 export function EntryRow({ entry }) {
-	const { profile } = useSettings();
+	const { profile, centreLink } = useSettings();
 	const title = getEntryTitle(entry, profile.temperatureUnit);
 	const detail = getEntryDetail(entry);
 	const time = formatClockTime(getEntryTime(entry));
 	const isComplaint = entry.entryType === 'complaint';
 	const isWarning = isWarningEntry(entry);
+	const syncMark = centreLink && ENTRY_SYNC_MARKS[entry.syncState];
 	const labelParts = [
 		title,
 		isComplaint && `grade ${entry.grade}, ${GRADE_LABELS[entry.grade]}`,
 		isWarning && 'warning',
 		detail,
 		time,
+		syncMark?.label,
 	];
 
 	return (
@@ -59,17 +62,24 @@ export function EntryRow({ entry }) {
 					</Text>
 					<Text variant="secondary">{time}</Text>
 				</View>
-				{isComplaint && (
-					<View className="flex-row items-center gap-1.5">
-						<GradeBadge grade={entry.grade} />
-						{isWarning && <Icon icon={TriangleAlert} color="destructive" size={17} />}
+				<View className="flex-row gap-3">
+					<View className="flex-1 gap-0.5">
+						{isComplaint && (
+							<View className="flex-row items-center gap-1.5">
+								<GradeBadge grade={entry.grade} />
+								{isWarning && <Icon icon={TriangleAlert} color="destructive" size={17} />}
+							</View>
+						)}
+						{detail !== '' && (
+							<Text variant="secondary" numberOfLines={3}>
+								{detail}
+							</Text>
+						)}
 					</View>
-				)}
-				{detail !== '' && (
-					<Text variant="secondary" numberOfLines={3}>
-						{detail}
-					</Text>
-				)}
+					{syncMark && (
+						<Icon icon={syncMark.icon} color={syncMark.color} size={17} className="pt-0.5" />
+					)}
+				</View>
 			</View>
 		</Touchable>
 	);

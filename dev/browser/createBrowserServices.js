@@ -4,6 +4,8 @@ import { clock } from '@/services/clock';
 import { crypto } from '@/services/crypto';
 import { readLocale } from '@/services/locale';
 
+import { camera } from './camera';
+import { createBrowserCentre, network } from './centre';
 import { DateTimeInput } from './DateTimeInput';
 import { addFaultInjection } from './faults';
 import { files, printer } from './files';
@@ -14,6 +16,8 @@ import { secureStore } from './secureStore';
 /** Stand-ins for what a browser lacks. */
 export function createBrowserServices() {
 	return {
+		camera,
+		centre: createBrowserCentre(),
 		clock,
 		crypto,
 		database: createDatabase(addFaultInjection(plainDatabaseStore)),
@@ -22,6 +26,7 @@ export function createBrowserServices() {
 		haptics: { signalSelection() {}, signalSuccess() {}, signalWarning() {} },
 		launcher,
 		locale: readLocale(),
+		network,
 		notifier,
 		printer,
 		secureStore,

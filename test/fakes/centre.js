@@ -33,10 +33,9 @@ export function createFakeCentre() {
 	}
 
 	const session = {
-		offer: CENTRE_OFFER,
 		async redeemLinkCode() {
 			await receiveCall('redeemLinkCode');
-			const { consentText, ...details } = CENTRE_OFFER;
+			const { consentText, ...details } = centre.offer;
 			const identity = { centreId: 'riverside', patientRef: 'patient-1' };
 			return { ...details, ...identity, linkedAt: Date.now(), status: 'linked' };
 		},
@@ -61,6 +60,7 @@ export function createFakeCentre() {
 	};
 
 	const centre = {
+		offer: CENTRE_OFFER,
 		items: new Map(),
 		calls: [],
 		errorCodes: {},
@@ -74,7 +74,7 @@ export function createFakeCentre() {
 				throw new CodedError('invalid-code', 'issueLinkToken replied "invalid"');
 			}
 			centre.isSignedIn = true;
-			return session;
+			return { ...session, offer: centre.offer };
 		},
 	};
 	return centre;

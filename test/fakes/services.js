@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createDatabase } from '@/db/database';
 
+import { createFakeCamera } from './camera';
 import { createFakeCentre, createFakeNetwork } from './centre';
 import { createFakeFiles } from './files';
 import { createFakeNotifier } from './notifier';
@@ -55,6 +56,7 @@ export function createTestServices({ databaseStore = createSqliteStore(), ...ove
 		launcher: createFakeLauncher(),
 		files,
 		printer: { printToFile: files.writeTemporaryFile },
+		camera: createFakeCamera(),
 		centre: createFakeCentre(),
 		network: createFakeNetwork(),
 		crypto: {

@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react';
+
+import { useServices } from '@/context/ServicesProvider';
+import { useSettings } from '@/context/SettingsContext';
+import { parseQrPayload, parseTypedCode } from '@/lib/linkCode';
+import { checkLinkCode, linkCentre } from '@/workflows/linkCentre';
+
+import { useCameraPermission } from './useCameraPermission';
+import { useWorkflowMutation } from './useWorkflow';
+
+const STEPS_BY_PERMISSION = {
+	granted: 'scanner',
+	denied: 'cameraDenied',
+	undetermined: 'cameraPrompt',
+};
+
+/** The state and actions of "Link a centre". `step` names what to show. */
+export function useLinkFlow() {
+	const { centre, haptics } = useServices();
+	const { centreLink } = useSettings();
+	const permission = useCameraPermission();
+	const [isTyping, setIsTyping] = useState(false);
+	const [typedCode, setTypedCode] = useState('');
+	const [isCameraBroken, setIsCameraBroken] = useState(false);
+	const [includeEarlierEntries, setIncludeEarlierEntries] = useState(false);
+
+	// A ref, because a second scan or tap can arrive before `isPending` has rendered.
+	const isBusy = useRef(false);
+	const onSettled = () => (isBusy.current = false);
+	const check = useWorkflowMutation(checkLinkCode, { onSettled });
+	const link = useWorkflowMutation(linkCentre, {
+		onSettled,
+		onSuccess: () => haptics.signalSuccess(),
+	});
+
+	function startOnce(mutation, variables) {
+		if (!isBusy.current) {
+			isBusy.current = true;
+			mutation.mutate(variables);
+		}
+	}
+
+	function clearAttempt() {
+		check.reset();
+		link.reset();
+	}
+
+	function getStep() {
+		if (centreLink) {
+			return 'linked';
+		}
+		if (!centre) {
+			return 'unavailable';
+		}
+		if (check.isSuccess) {
+			return link.error?.code === 'invalid-code' ? 'failed' : 'consent';
+		}
+		if (isTyping) {
+			return 'typing';
+		}
+		if (!check.isIdle) {
+			return check.isError ? 'failed' : 'checking';
+		}
+		return isCameraBroken ? 'cameraBroken' : (STEPS_BY_PERMISSION[permission.state] ?? 'loading');
+	}
+
+	return {
+		step: getStep(),
+		offer: check.data,
+		error: link.error ?? check.error,
+		isPending: check.isPending || link.isPending,
+		typedCode,
+		includeEarlierEntries,
+		setIncludeEarlierEntries,
+		requestCameraPermission: permission.requestPermission,
+		reportCameraError: () => setIsCameraBroken(true),
+		submitScan: (payload) => startOnce(check, parseQrPayload(payload)),
+		submitTypedCode: () => startOnce(check, parseTypedCode(typedCode)),
+		retryCheck: () => startOnce(check, check.variables),
+		agreeAndLink: () =>
+			startOnce(link, { credential: check.data.credential, includeEarlierEntries }),
+		changeTypedCode(text) {
+			setTypedCode(text);
+			clearAttempt();
+		},
+		startTyping() {
+			setIsTyping(true);
+			clearAttempt();
+		},
+		startScanning() {
+			setIsTyping(false);
+			setIsCameraBroken(false);
+			clearAttempt();
+		},
+	};
+}
