@@ -1,14 +1,16 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const TYPOGRAPHIC_APOSTROPHES = /[\u2018\u2019\u02bc\u2032\u00b4`]/g;
+const TYPOGRAPHIC_QUOTES = /[\u201c-\u201e]/g;
 const WORD_SEPARATORS = /[^\p{L}\p{M}\p{N}]+/u;
 
-/** Returns `text` in lower case, without accents, with plain apostrophes and single spaces. */
+/** Returns `text` in lower case, without accents, with plain quotation marks and single spaces. */
 export function normalizeSearchText(text) {
 	return text
 		.toLowerCase()
 		.normalize('NFD')
 		.replace(COMBINING_MARKS, '')
 		.replace(TYPOGRAPHIC_APOSTROPHES, "'")
+		.replace(TYPOGRAPHIC_QUOTES, '"')
 		.replace(/\s+/g, ' ')
 		.trim();
 }

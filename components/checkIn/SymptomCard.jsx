@@ -33,6 +33,7 @@ export function SymptomCard({ rowIndex, symptom, previousGrade, wasJustPicked })
 	const cardRef = useRef(null);
 	const revealView = useRevealView();
 	const grade = field.value;
+	const statusText = getStatusText(grade, previousGrade);
 
 	useEffect(() => {
 		if (wasJustPicked) {
@@ -43,7 +44,7 @@ export function SymptomCard({ rowIndex, symptom, previousGrade, wasJustPicked })
 	return (
 		<Card ref={cardRef} className="gap-2.5 p-3.5 pt-0">
 			<Touchable
-				label={`${symptom.name}, all five descriptions`}
+				label={[symptom.name, statusText, 'all five descriptions'].filter(Boolean).join(', ')}
 				aria-expanded={isExpanded}
 				className="-mb-2.5 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-1"
 				onPress={() => setIsExpanded(!isExpanded)}
@@ -55,7 +56,7 @@ export function SymptomCard({ rowIndex, symptom, previousGrade, wasJustPicked })
 					<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
 				</View>
 				<Text variant="secondary" className="max-w-full">
-					{getStatusText(grade, previousGrade)}
+					{statusText}
 				</Text>
 			</Touchable>
 			{symptom.asksTemperature && <TemperatureField name={`rows.${rowIndex}.temperatureText`} />}

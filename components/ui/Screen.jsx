@@ -38,6 +38,7 @@ export function ScreenScrollView({ bottomPadding = 24, children, ...props }) {
 		<ScrollView
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
+			tabIndex={0}
 			contentContainerStyle={{ flexGrow: 1, padding: 16, paddingBottom: bottomPadding, gap: 12 }}
 			{...props}
 		>

@@ -51,6 +51,7 @@ function ContactSection({ title, contacts }) {
 export function WarningDetails({
 	complaints,
 	isSaved,
+	isEmergency,
 	redFlagTexts,
 	allowsExistingPlan,
 	children,
@@ -63,7 +64,9 @@ export function WarningDetails({
 				<Text variant="label" color="foreground" className="font-bold">
 					Nobody has been alerted.
 				</Text>{' '}
-				If you cannot reach your team, call {emergencyNumber}.
+				{isEmergency
+					? 'Make the call yourself, or ask someone with you.'
+					: `If you cannot reach your team, call ${emergencyNumber}.`}
 			</Text>
 			{redFlagTexts.map((text) => (
 				<RedFlag key={text} text={text} />

@@ -39,3 +39,7 @@ describe('matchesWordPrefixes', () => {
 		expect(matchesWordPrefixes(['folic', 'acid'], queryWords)).toBe(expected);
 	});
 });
+
+test('normalizeSearchText makes typographic double quotes plain', () => {
+	expect(normalizeSearchText('“Rest”')).toBe('"rest"');
+});

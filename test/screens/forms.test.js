@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { fireEvent } from '@testing-library/react-native';
 
 import {
@@ -30,7 +31,7 @@ test('no score is preselected', async () => {
 test('edge case Zero: the slider saves score 0', async () => {
 	const services = await openForm('/wellbeing');
 
-	fireEvent(screen.getByLabelText(/^Well-being, from 0/), 'valueChange', 0);
+	fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 0);
 	await tapButton('Save');
 
 	expect(await readAllEntries(services)).toMatchObject([{ score: 0 }]);
@@ -44,6 +45,15 @@ test('edge case Screen reader: the slider at 7 reads "7 of 10"', async () => {
 	expect(screen.getByLabelText(/^Well-being, from 0/)).toHaveAccessibilityValue({
 		text: '7 of 10',
 	});
+});
+
+test('a screen reader can step the slider', async () => {
+	await openForm('/wellbeing');
+	const slider = screen.getByLabelText(/^Well-being, from 0/);
+
+	fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+	expect(await screen.findByText('Rather bad')).toBeOnTheScreen();
 });
 
 test('a future time gets a message, and the form keeps its text', async () => {
