@@ -52,3 +52,13 @@ export async function scrollToText(page, text) {
 		.first()
 		.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
+
+/** Doubles the text size. A browser ignores `maxFontSizeMultiplier`, so the headings' caps are set here. */
+export function enlargeText(page) {
+	return page.addStyleTag({
+		content: `
+			html { font-size: 200% }
+			.text-3xl { font-size: 48px; line-height: 57px }
+			.text-xl { font-size: 39px; line-height: 49px }`,
+	});
+}

@@ -4,6 +4,7 @@ import path from 'node:path';
 import serveStaticFiles from 'serve-handler';
 
 import { launchBrowser } from './launchBrowser';
+import { enlargeText } from './pageActions';
 
 const PREVIEW_DIRECTORY = path.resolve('dev/dist');
 
@@ -24,14 +25,11 @@ async function startServer() {
 }
 
 /** Runs in the page, before the app. It writes the items once, so a reload is a restart. */
-function initializePage({ sessionItems, textScale }) {
+function initializePage(sessionItems) {
 	if (!sessionStorage.getItem('isInitialized')) {
 		Object.entries(sessionItems).forEach(([key, value]) => sessionStorage.setItem(key, value));
 		sessionStorage.setItem('isInitialized', 'true');
 	}
-	document.addEventListener('DOMContentLoaded', () => {
-		document.documentElement.style.fontSize = `${textScale * 100}%`;
-	});
 }
 
 function getSessionItems({ diary, faults = {} }) {
@@ -55,7 +53,7 @@ export async function startPreview({ browserArguments } = {}) {
 		diary,
 		faults,
 		now = PREVIEW_NOW,
-		textScale = 1,
+		hasLargeText = false,
 		...contextOptions
 	} = {}) {
 		const context = await browser.newContext({
@@ -73,11 +71,11 @@ export async function startPreview({ browserArguments } = {}) {
 		if (now) {
 			await context.clock.install({ time: now });
 		}
-		await page.addInitScript(initializePage, {
-			sessionItems: getSessionItems({ diary, faults }),
-			textScale,
-		});
+		await page.addInitScript(initializePage, getSessionItems({ diary, faults }));
 		await page.goto(url + route);
+		if (hasLargeText) {
+			await enlargeText(page);
+		}
 		return page;
 	}
 

@@ -47,13 +47,12 @@ export function RefusedSaveAdvice({ rows }) {
 			role="alert"
 			tone="destructive"
 			icon={TriangleAlert}
-			title={
-				isEmergency
-					? 'Not saved yet. Call the emergency number now.'
-					: 'Not saved yet. Call your team now.'
-			}
+			title={isEmergency ? 'Get emergency help now' : 'Do not wait to call'}
 		>
 			<CallButton isEmergency={isEmergency} variant="destructive" />
+			<Text variant="secondary" color="foreground">
+				This is not saved yet, but it needs a call now.
+			</Text>
 		</Notice>
 	);
 }

@@ -6,10 +6,13 @@ import { mergeClasses } from './mergeClasses';
 
 export const MAX_FONT_SCALE = 2;
 
-/** The `fixed` variants are for grids and the tab bar, whose cells cannot grow with the text. */
+/**
+ * Headings scale less, so that a long word still fits a line. The `fixed` variants are for grids
+ * and the tab bar, whose cells cannot grow with the text.
+ */
 const VARIANTS = {
 	title: { className: 'font-serif text-3xl', role: 'heading', maxFontScale: 1.5 },
-	heading: { className: 'font-serif text-xl', role: 'heading' },
+	heading: { className: 'font-serif text-xl', role: 'heading', maxFontScale: 1.7 },
 	body: { className: 'font-normal text-base' },
 	strong: { className: 'font-semibold text-base' },
 	secondary: { className: 'font-normal text-sm', color: 'mutedForeground' },

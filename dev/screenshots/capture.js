@@ -11,7 +11,7 @@ const LAYOUTS = {
 	default: { viewport: PHONE_VIEWPORT },
 	small: { viewport: { width: 320, height: 568 } },
 	large: { viewport: { width: 430, height: 932 } },
-	'large-text': { viewport: { width: 320, height: 568 }, textScale: 2 },
+	'large-text': { viewport: { width: 320, height: 568 }, hasLargeText: true },
 };
 
 const SETTLE_DELAY_MS = 350;

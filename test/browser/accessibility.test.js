@@ -1,3 +1,4 @@
+import { enlargeText } from '@/dev/pageActions';
 import { startPreview } from '@/dev/preview';
 import { loadScenarios } from '@/dev/screenshots/loadScenarios';
 import { openScenario } from '@/dev/screenshots/openScenario';
@@ -40,7 +41,7 @@ describe.each(loadScenarios())('$name', (scenario) => {
 
 	test('edge case Large text: nothing is clipped at 200% on a width of 320', async () => {
 		await page.setViewportSize({ width: 320, height: 568 });
-		await page.addStyleTag({ content: 'html { font-size: 200% !important }' });
+		await enlargeText(page);
 		await waitForRender(page);
 
 		expect(await findClippedTexts(page)).toEqual([]);

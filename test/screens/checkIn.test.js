@@ -45,7 +45,7 @@ test('a fever temperature without a grade stops the save and advises a call', as
 
 	await tapButton('Save check-in');
 
-	expect(screen.getByText('Not saved yet. Call your team now.')).toBeOnTheScreen();
+	expect(screen.getByText('Do not wait to call')).toBeOnTheScreen();
 	expect(await readAllEntries(services)).toEqual([]);
 });
 

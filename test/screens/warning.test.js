@@ -160,7 +160,7 @@ test('a refused save of a severe complaint shows the call advice', async () => {
 
 	await tapButton('Save');
 
-	expect(screen.getByText('Not saved yet. Call your team now.')).toBeOnTheScreen();
+	expect(screen.getByText('Do not wait to call')).toBeOnTheScreen();
 });
 
 test('edge case Decimal comma: editing 37,5 to 38,4 stores 38.4 and warns', async () => {

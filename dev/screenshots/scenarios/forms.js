@@ -69,7 +69,7 @@ export const scenarios = [
 			await tapRadio(page, '1, Mild');
 			await tapButton(page, 'Save');
 		},
-		expectedText: 'Not saved yet',
+		expectedText: 'Do not wait to call',
 	},
 	{
 		name: 'complaint-delete',
