@@ -1,0 +1,64 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { ChoiceChip } from '@/components/ui/Chip';
+
+/** The width of the previous chip that stays visible beside a revealed chip. */
+const REVEAL_OFFSET = 40;
+
+/** One scrolling line of chips. Its button wraps them onto several lines, so no swipe is needed. */
+export function SymptomSelector({ symptoms, value, onChange }) {
+	const [isExpanded, setIsExpanded] = useState(false);
+	const scrollViewRef = useRef(null);
+
+	function revealChip({ nativeEvent }) {
+		const x = Math.max(0, nativeEvent.layout.x - REVEAL_OFFSET);
+		scrollViewRef.current?.scrollTo({ x, animated: false });
+	}
+
+	function selectSymptom(code) {
+		setIsExpanded(false);
+		onChange(code);
+	}
+
+	const chips = (
+		<View
+			role="radiogroup"
+			aria-label="Complaint"
+			className={isExpanded ? 'flex-1 flex-row flex-wrap gap-2' : 'flex-row gap-2'}
+		>
+			{symptoms.map(({ code, name }) => (
+				<View key={code} className="max-w-full" onLayout={code === value ? revealChip : undefined}>
+					<ChoiceChip
+						label={name}
+						isSelected={code === value}
+						onSelect={() => selectSymptom(code)}
+					/>
+				</View>
+			))}
+		</View>
+	);
+
+	return (
+		<View className="flex-row items-start gap-2">
+			{isExpanded ? (
+				chips
+			) : (
+				<View className="flex-1 overflow-hidden rounded-xl">
+					<ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
+						{chips}
+					</ScrollView>
+				</View>
+			)}
+			<IconButton
+				label="List all complaints"
+				aria-expanded={isExpanded}
+				icon={isExpanded ? ChevronUp : ChevronDown}
+				onPress={() => setIsExpanded(!isExpanded)}
+			/>
+		</View>
+	);
+}

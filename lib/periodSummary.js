@@ -1,0 +1,100 @@
+import { getDay, listRecentDays } from './days';
+import { filterEntries, getEntryTime } from './entries';
+import { capitalizeText } from './format';
+import { groupItemsBy } from './grouping';
+import { GRADE_LABELS } from './labels';
+import { normalizeSearchText } from './searchText';
+import { getSymptom } from './symptoms';
+import { buildGradeSeries, buildWellbeingSeries, listRecordedPoints } from './trends';
+import { isWarningEntry } from './warning';
+
+/** Returns the distinct days of `entries`, oldest first. */
+function listEntryDays(entries) {
+	return [...new Set(entries.map((entry) => getDay(getEntryTime(entry))))].sort();
+}
+
+function sumValues(points) {
+	return points.reduce((sum, { value }) => sum + value, 0);
+}
+
+function summarizeSymptom(code, complaints, period) {
+	const series = buildGradeSeries(complaints, period);
+	const points = listRecordedPoints(series);
+	const worstGrade = Math.max(...points.map(({ value }) => value));
+	const warnings = complaints.filter(isWarningEntry);
+	return {
+		code,
+		name: getSymptom(code).name,
+		series,
+		worstGrade,
+		/** The latest day at `worstGrade`. */
+		worstDay: points.filter(({ value }) => value === worstGrade).at(-1).day,
+		gradeSum: sumValues(points),
+		dayCountsByGrade: GRADE_LABELS.map(
+			(_label, grade) => points.filter(({ value }) => value === grade).length,
+		),
+		warningCount: warnings.length,
+		warningDays: listEntryDays(warnings),
+	};
+}
+
+function compareSymptoms(first, second) {
+	return (
+		second.worstGrade - first.worstGrade ||
+		second.warningDays.length - first.warningDays.length ||
+		second.gradeSum - first.gradeSum ||
+		(first.name < second.name ? -1 : 1)
+	);
+}
+
+/** `meanScore` weighs each recorded day equally, and is `null` without one. */
+function summarizeWellbeing(entries, period) {
+	const series = buildWellbeingSeries(entries, period);
+	const points = listRecordedPoints(series);
+	return {
+		series,
+		recordedDayCount: points.length,
+		meanScore: points.length > 0 ? sumValues(points) / points.length : null,
+	};
+}
+
+/**
+ * Returns `[{ name, entries }]`, the medicine with the most entries first. Names that differ only
+ * in case, accents or spacing are one medicine.
+ */
+export function groupMedications(medicationEntries) {
+	// Normalising is slow, so it runs once per spelling instead of once per entry.
+	const spellings = [...groupItemsBy(medicationEntries, ({ name }) => name)];
+	return [...groupItemsBy(spellings, ([name]) => normalizeSearchText(name)).values()]
+		.map((variants) => ({
+			name: capitalizeText(variants[0][0]),
+			entries: variants.flatMap(([, entries]) => entries),
+		}))
+		.sort((first, second) => second.entries.length - first.entries.length);
+}
+
+export function summarizeMedication({ name, entries }) {
+	return { name, doseCount: entries.length, dayCount: listEntryDays(entries).length };
+}
+
+/**
+ * Returns what the Trends tab and the report show of `entries`, which all lie in the `dayCount`
+ * days that end with the day of `now`. `symptoms` is sorted worst first.
+ */
+export function summarizePeriod(entries, { now, dayCount }) {
+	const period = { now, dayCount, days: listRecentDays({ now, dayCount }) };
+	const complaintsByCode = groupItemsBy(
+		filterEntries(entries, 'complaint'),
+		({ symptomCode }) => symptomCode,
+	);
+	return {
+		days: period.days,
+		recordedDayCount: listEntryDays(entries).length,
+		symptoms: Array.from(complaintsByCode, ([code, complaints]) =>
+			summarizeSymptom(code, complaints, period),
+		).sort(compareSymptoms),
+		wellbeing: summarizeWellbeing(filterEntries(entries, 'wellbeing'), period),
+		cycleStartDays: listEntryDays(entries.filter(({ type }) => type === 'therapy_cycle_start')),
+		medications: groupMedications(filterEntries(entries, 'medication')).map(summarizeMedication),
+	};
+}

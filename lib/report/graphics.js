@@ -1,0 +1,92 @@
+import {
+	buildDotPath,
+	buildLinePath,
+	createPlot,
+	getDotRadius,
+	layOutDayTicks,
+	layOutLabels,
+} from '@/lib/chartGeometry';
+import { buildGridCells } from '@/lib/gradeGrid';
+import { MAX_SCORE } from '@/lib/limits';
+import { formatShortDay } from '@/lib/trendText';
+
+import { markup } from './markup';
+import { COLORS } from './styles';
+import { getRangeMark } from './text';
+
+// The grid is SVG because a fill always prints, whereas a CSS background may be dropped.
+
+const GRID_WIDTH = 300;
+const GRID_ROW_HEIGHT = 15;
+const DATE_LABEL_WIDTH = 36;
+const CYCLE_LABEL_WIDTH = 52;
+
+const CHART_LAYOUT = {
+	maxValue: MAX_SCORE,
+	width: 690,
+	height: 108,
+	padding: { top: 15, right: 14, bottom: 17, left: 18 },
+};
+
+function renderLabel(x, y, text, fill = COLORS.mutedForeground) {
+	return markup`<text x="${x}" y="${y}" fill="${fill}" font-size="9.5" text-anchor="middle">${text}</text>`;
+}
+
+function renderDateLabels(plot, y) {
+	return layOutDayTicks(plot, DATE_LABEL_WIDTH).map(({ day, left }) =>
+		renderLabel(left + DATE_LABEL_WIDTH / 2, y, formatShortDay(day)),
+	);
+}
+
+function createGridPlot(days) {
+	const padding = { top: 0, right: 0, bottom: 0, left: 0 };
+	return createPlot({ days, width: GRID_WIDTH, height: GRID_ROW_HEIGHT, padding });
+}
+
+/** The dates above the grid, with a diamond at each of `cycleStartDays`. */
+export function renderGridAxis({ days, cycleStartDays }) {
+	const plot = createGridPlot(days);
+	const cyclePath = cycleStartDays.map((day) => `M${plot.getX(day)} 1l4 4-4 4-4-4z`);
+	return markup`<svg viewBox="0 0 ${GRID_WIDTH} 23" height="23">
+		<path d="${cyclePath}" fill="${COLORS.event}"/>${renderDateLabels(plot, 20)}
+	</svg>`;
+}
+
+function renderGridCell(plot, symptom, { days, grade }) {
+	const x = plot.getX(days[0]) - plot.dayWidth / 2;
+	const width = days.length * plot.dayWidth;
+	if (grade === null) {
+		return markup`<circle cx="${x + width / 2}" cy="7.5" r="0.7" fill="${COLORS.input}"/>`;
+	}
+	const isWarning = days.some((day) => symptom.warningDays.includes(day));
+	const stroke = isWarning ? COLORS.foreground : 'none';
+	const text = `${grade}${getRangeMark(symptom.code, grade)}`;
+	return markup`<rect x="${x + 0.5}" y="0.75" width="${width - 1}" height="13.5" rx="2"
+		fill="${COLORS[`grade${grade}`]}" stroke="${stroke}"/>${renderLabel(x + width / 2, 11, text, COLORS[`grade${grade}Foreground`])}`;
+}
+
+export function renderGridRow(days, symptom) {
+	const plot = createGridPlot(days);
+	return markup`<svg viewBox="0 0 ${GRID_WIDTH} ${GRID_ROW_HEIGHT}" height="${GRID_ROW_HEIGHT}" font-weight="700">
+		${buildGridCells(symptom.series).map((cell) => renderGridCell(plot, symptom, cell))}
+	</svg>`;
+}
+
+export function renderWellbeingChart({ days, wellbeing, cycleStartDays }) {
+	const plot = createPlot({ days, ...CHART_LAYOUT });
+	const tickValues = [0, 5, MAX_SCORE];
+	const gridPath = tickValues.map((value) => `M${plot.left} ${plot.getY(value)}H${plot.right}`);
+	const cyclePath = cycleStartDays.map((day) => `M${plot.getX(day)} 11V${plot.bottom}`);
+	const dotRadius = Math.min(getDotRadius(plot), 3);
+	return markup`<svg viewBox="0 0 ${plot.width} ${plot.height}">
+		<path d="${gridPath}" stroke="${COLORS.input}" stroke-width="0.5"/>
+		<path d="${cyclePath}" stroke="${COLORS.event}" stroke-dasharray="3 3"/>
+		<path d="${buildLinePath(plot, wellbeing.series)}" fill="none" stroke="${COLORS.primary}" stroke-width="1.6"/>
+		<path d="${buildDotPath(plot, wellbeing.series, dotRadius)}" fill="${COLORS.primary}"/>
+		${tickValues.map((value) => renderLabel(6, plot.getY(value) + 3, value))}
+		${layOutLabels(plot, cycleStartDays, CYCLE_LABEL_WIDTH).map(({ left }) =>
+			renderLabel(left + CYCLE_LABEL_WIDTH / 2, 8, 'New cycle', COLORS.event),
+		)}
+		${renderDateLabels(plot, plot.height - 3)}
+	</svg>`;
+}

@@ -1,0 +1,94 @@
+import { getEntryTitle } from '@/lib/entryText';
+import { isWeeklyGrid } from '@/lib/gradeGrid';
+import { GRADE_LABELS } from '@/lib/labels';
+import { formatShortDay } from '@/lib/trendText';
+import { getWarningLevel } from '@/lib/warning';
+
+import { renderGridAxis, renderGridRow } from './graphics';
+import { markup } from './markup';
+import {
+	formatComplaintGrade,
+	formatEntryTime,
+	getRangeMark,
+	isOtherComplaint,
+	shortenText,
+	WARNING_MARK,
+} from './text';
+
+// The parts that the summary page and the detail pages share.
+
+const MAX_OTHER_NAME_LENGTH = 30;
+
+/**
+ * Renders nothing without `rows`. No row is split across pages, and the heading and `columnHeader`
+ * stay with the first row.
+ */
+export function renderSection({ title, subtitle, columnHeader, rows }) {
+	if (rows.length === 0) {
+		return null;
+	}
+	const heading = markup`<h2>${title}${subtitle && markup` <small>${subtitle}</small>`}</h2>`;
+	const blocks = [[heading, columnHeader, rows[0]], ...rows.slice(1)];
+	return markup`<section>${blocks.map((block) => markup`<div class="unbroken">${block}</div>`)}</section>`;
+}
+
+export function renderEntryRow(entry, { label, text, tag }) {
+	return markup`<div class="row">
+		<span class="time">${formatEntryTime(entry)}</span>
+		<b class="label">${label}</b>
+		<span class="text" dir="auto">${text}</span>
+		${tag && markup`<b class="tag">${tag}</b>`}
+	</div>`;
+}
+
+export function renderWarningRow(complaint, temperatureUnit) {
+	const otherName =
+		isOtherComplaint(complaint) && shortenText(complaint.text ?? '', MAX_OTHER_NAME_LENGTH);
+	return renderEntryRow(complaint, {
+		label: getEntryTitle(complaint, temperatureUnit),
+		text: [formatComplaintGrade(complaint), otherName].filter(Boolean).join(': '),
+		tag: getWarningLevel(complaint) === 'emergency' ? 'Emergency' : 'Call team',
+	});
+}
+
+/** "▲ Nausea" for a symptom with a warning in the period. */
+export function formatSymptomName({ name, warningCount }) {
+	return warningCount > 0 ? `${WARNING_MARK}\u00A0${name}` : name;
+}
+
+function renderSymptomRow(days, symptom) {
+	const { code, worstGrade, worstDay, dayCountsByGrade } = symptom;
+	const counts = dayCountsByGrade.map(
+		(dayCount, grade) =>
+			markup`<span class="count">${dayCount > 0 ? [dayCount, getRangeMark(code, grade)] : '–'}</span>`,
+	);
+	return markup`<div class="row symptom">
+		<span class="name">${formatSymptomName(symptom)}</span>
+		<span class="worst"><b>${worstGrade}${getRangeMark(code, worstGrade)}</b>${formatShortDay(worstDay)}</span>
+		${counts}
+		<div class="grid">${renderGridRow(days, symptom)}</div>
+	</div>`;
+}
+
+/** The table of `symptoms`, a part of `summary.symptoms`, with the grid as its last column. */
+export function renderSymptomSection(title, summary, symptoms) {
+	const grades = GRADE_LABELS.map((_label, grade) => markup`<span class="count">${grade}</span>`);
+	return renderSection({
+		title,
+		subtitle: `Worst first. The grid shows the highest grade each ${isWeeklyGrid(summary.days.length) ? 'week' : 'day'}.`,
+		columnHeader: markup`<div class="row head symptom caption">
+			<span class="name">Complaint</span>
+			<span class="worst">Worst, date</span>
+			<span class="counts">Days at grade<br>${grades}</span>
+			<div class="grid">${renderGridAxis(summary)}</div>
+		</div>`,
+		rows: symptoms.map((symptom) => renderSymptomRow(summary.days, symptom)),
+	});
+}
+
+export const FOOTER = markup`<footer>
+	<b>Grades are patient-reported</b> and follow CTCAE v5.0: 0 none, 1 mild, 2 moderate, 3 severe,
+	4 very severe. *&nbsp;Beyond the term’s CTCAE range. ${WARNING_MARK}&nbsp;or an outlined cell: a
+	warning, which advises the patient to call and alerts nobody. ◆&nbsp;Cycle start. A dot or a gap
+	means not recorded, not symptom-free.
+</footer>`;

@@ -1,0 +1,12 @@
+import { listEntries } from '@/db/entries';
+import { getRecentRange } from '@/lib/days';
+import { summarizePeriod } from '@/lib/periodSummary';
+
+/** Returns the summary of the last `dayCount` days, today included. */
+export async function loadTrends({ database, clock }, dayCount) {
+	const period = { now: clock.getNow(), dayCount };
+	const entries = await database.read((connection) =>
+		listEntries(connection, getRecentRange(period)),
+	);
+	return summarizePeriod(entries, period);
+}
