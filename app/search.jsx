@@ -28,7 +28,7 @@ export default function SearchScreen() {
 
 	return (
 		<ScreenFrame>
-			<View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
+			<View className="flex-row items-center gap-2 px-4 pb-1 pt-4">
 				<IconButton label="Back to Diary" icon={ChevronLeft} onPress={useGoBack()} />
 				<View className="flex-1">
 					<SearchInput

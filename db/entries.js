@@ -61,16 +61,21 @@ export function listLatestMedications(connection, { startTime }) {
 	);
 }
 
-/** Returns `[{ rangeIndex, entryType, entryCount }]` for `ranges` of `{ startTime, endTime }`. */
-export function countEntriesByRange(connection, ranges) {
+/**
+ * Returns `[{ rangeIndex, entryType, entryCount, complaints }]`, one item for each type that occurs
+ * in each of `ranges` (`{ startTime, endTime }`). `complaints` holds their fields, or is empty.
+ */
+export async function groupEntriesByRange(connection, ranges) {
 	// CROSS JOIN fixes the loop order, so that each range is one search of the time index.
-	return connection.getAllAsync(
-		`SELECT ranges.key AS rangeIndex, entry_type AS entryType, COUNT(*) AS entryCount
+	const rows = await connection.getAllAsync(
+		`SELECT ranges.key AS rangeIndex, entry_type AS entryType, COUNT(*) AS entryCount,
+			group_concat(fields) FILTER (WHERE entry_type = 'complaint') AS complaints
 		FROM json_each(?) AS ranges CROSS JOIN entries
 		WHERE time >= ranges.value ->> 'startTime' AND time < ranges.value ->> 'endTime'
 		GROUP BY ranges.key, entry_type`,
 		[JSON.stringify(ranges)],
 	);
+	return rows.map((row) => ({ ...row, complaints: JSON.parse(`[${row.complaints ?? ''}]`) }));
 }
 
 /** `instr` has no wildcards, so `%` and `_` in `word` are plain text. */

@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { resolveSelectedDay } from '@/lib/calendar';
 import { loadDiaryDay, loadMonthSummaries, searchDiary } from '@/workflows/loadDiary';
@@ -9,21 +9,21 @@ import { useWorkflowQuery } from './useWorkflow';
 
 /**
  * Returns `[selectedDay, selectDay]`. The route parameter `day` is the only state, so a link to
- * `/diary?day=` always takes effect. Today is stored as no parameter, so it follows midnight.
+ * `/diary?day=` always takes effect. If today is selected at midnight, the new day takes over.
  */
 export function useSelectedDay(today) {
 	const navigation = useNavigation();
 	const { day: requestedDay } = useLocalSearchParams();
-	const selectedDay = resolveSelectedDay(requestedDay, today);
-	const hasRedundantParameter = requestedDay !== undefined && selectedDay === today;
+	const previousToday = useRef(today);
 
 	useEffect(() => {
-		if (hasRedundantParameter) {
+		if (today !== previousToday.current && requestedDay >= previousToday.current) {
 			navigation.setParams({ day: undefined });
 		}
-	}, [hasRedundantParameter, navigation]);
+		previousToday.current = today;
+	}, [navigation, requestedDay, today]);
 
-	return [selectedDay, (day) => navigation.setParams({ day })];
+	return [resolveSelectedDay(requestedDay, today), (day) => navigation.setParams({ day })];
 }
 
 export function useMonthSummariesQuery(month) {

@@ -1,38 +1,32 @@
-import { countEntriesByRange, listEntries, searchEntries } from '@/db/entries';
+import { groupEntriesByRange, listEntries, searchEntries } from '@/db/entries';
 import { listMonthDays } from '@/lib/calendar';
-import { getDay, getDayRange } from '@/lib/days';
+import { getDayRange } from '@/lib/days';
 import { parseDiaryQuery } from '@/lib/diarySearch';
 import { ENTRY_TYPES } from '@/lib/entries';
-import { isWarningEntry } from '@/lib/warning';
+import { getWarningLevel } from '@/lib/warning';
 
 import { readCycleDay } from './cycleDay';
 
-/** Returns `{ [day]: { entryCount, entryTypes, hasWarning } }` for every day of `month`. */
-export function loadMonthSummaries({ database }, month) {
-	return database.read(async (connection) => {
-		const days = listMonthDays(month);
-		const counts = await countEntriesByRange(
-			connection,
-			days.map((day) => getDayRange(day)),
-		);
-		const complaints = await listEntries(connection, {
-			...getDayRange(days[0], days.at(-1)),
-			entryType: 'complaint',
-		});
-		const warningDays = new Set(
-			complaints.filter(isWarningEntry).map(({ recordedAt }) => getDay(recordedAt)),
-		);
+function summarizeDay(groups) {
+	const complaints = groups.flatMap((group) => group.complaints);
+	return {
+		entryCount: groups.reduce((total, { entryCount }) => total + entryCount, 0),
+		entryTypes: ENTRY_TYPES.filter((type) => groups.some(({ entryType }) => entryType === type)),
+		hasWarning: complaints.some((complaint) => getWarningLevel(complaint) !== 'none'),
+	};
+}
 
-		function summarizeDay(day, dayIndex) {
-			const dayCounts = counts.filter(({ rangeIndex }) => rangeIndex === dayIndex);
-			return {
-				entryCount: dayCounts.reduce((total, { entryCount }) => total + entryCount, 0),
-				entryTypes: ENTRY_TYPES.filter((type) => dayCounts.some((row) => row.entryType === type)),
-				hasWarning: warningDays.has(day),
-			};
-		}
-		return Object.fromEntries(days.map((day, dayIndex) => [day, summarizeDay(day, dayIndex)]));
-	});
+/** Returns `{ [day]: { entryCount, entryTypes, hasWarning } }` for every day of `month`. */
+export async function loadMonthSummaries({ database }, month) {
+	const days = listMonthDays(month);
+	const ranges = days.map((day) => getDayRange(day));
+	const groups = await database.read((connection) => groupEntriesByRange(connection, ranges));
+	return Object.fromEntries(
+		days.map((day, dayIndex) => [
+			day,
+			summarizeDay(groups.filter(({ rangeIndex }) => rangeIndex === dayIndex)),
+		]),
+	);
 }
 
 /** Returns the `entries` of `day`, newest first, and its `cycleDay` or `null`. */

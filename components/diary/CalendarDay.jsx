@@ -13,7 +13,7 @@ import { describeCalendarDay } from '@/lib/calendar';
 function DayMarks({ summary }) {
 	const { colors } = useTheme();
 	if (summary === undefined) {
-		return <View className="h-[5px] w-5 rounded-full bg-muted" />;
+		return <View className="h-1.5 w-5 rounded-full bg-muted" />;
 	}
 	return summary.entryTypes.map((entryType) =>
 		entryType === 'complaint' && summary.hasWarning ? (
@@ -21,7 +21,7 @@ function DayMarks({ summary }) {
 		) : (
 			<View
 				key={entryType}
-				className="h-[5px] w-[5px] rounded-full"
+				className="h-1.5 w-1.5 rounded-full"
 				style={{ backgroundColor: colors[ENTRY_APPEARANCE[entryType].tone] }}
 			/>
 		),
@@ -47,12 +47,12 @@ export function CalendarDay({ date, marking, onPress }) {
 		<Touchable
 			label={describeCalendarDay(marking)}
 			disabled={isFuture}
-			className="h-12 w-full items-center"
+			className="h-[52px] w-full items-center"
 			onPress={() => onPress(date)}
 		>
 			<View
 				className={mergeClasses(
-					'h-[35px] w-[35px] items-center justify-center rounded-full',
+					'h-[34px] w-[34px] items-center justify-center rounded-full',
 					circleClassName,
 				)}
 			>
@@ -64,7 +64,7 @@ export function CalendarDay({ date, marking, onPress }) {
 					{date.day}
 				</Text>
 			</View>
-			<View className="h-[13px] flex-row items-center gap-0.5">
+			<View className="h-3 flex-row items-center gap-[1.5px]">
 				{!isFuture && <DayMarks summary={summary} />}
 			</View>
 		</Touchable>

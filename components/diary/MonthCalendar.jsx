@@ -82,7 +82,7 @@ export function MonthCalendar({ selectedDay, today, summaries, onSelect }) {
 
 	return (
 		<View
-			className="rounded-2xl bg-card pb-2"
+			className="rounded-2xl bg-card pb-1"
 			style={{
 				marginHorizontal: Math.min(0, spareWidth / 2),
 				paddingHorizontal: Math.max(0, Math.min(6, spareWidth / 2)),

@@ -18,7 +18,7 @@ const PAGE_SIZE = 50;
 
 function MatchCount({ entries, hasMore }) {
 	return (
-		<Text variant="secondary" aria-live="polite" className="px-1 pb-1">
+		<Text variant="secondary" aria-live="polite" className="px-1 pb-1 pt-2">
 			{hasMore
 				? `The newest ${formatInteger(entries.length)} matches`
 				: formatCount(entries.length, 'match', 'matches')}
@@ -39,7 +39,7 @@ export function SearchResults({ query }) {
 	);
 
 	const footer = (
-		<View className="pt-1">
+		<View className={entries.length > 0 ? 'pt-1' : 'pt-4'}>
 			<QueryContent query={searchQuery}>
 				{() => (
 					<>

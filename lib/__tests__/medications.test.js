@@ -105,3 +105,24 @@ describe('searchMedications word matching', () => {
 		expect(searchMedications('and')).toEqual([]);
 	});
 });
+
+describe('searchMedications with a strength', () => {
+	test.each([
+		'paracetamol 500mg',
+		'paracetamol 500 m',
+		'Paracetamol 500 mg tablets',
+		'paracetamol 0,5 g',
+		'2 x paracetamol',
+		'para 500',
+	])('resolves %j to paracetamol', (query) => {
+		expect(searchNames(query)[0]).toBe('paracetamol');
+	});
+
+	test('resolves a name with a two-part strength', () => {
+		expect(searchNames('co-codamol 30/500')[0]).toBe('co-codamol');
+	});
+
+	test('returns [] for a strength alone', () => {
+		expect(searchMedications('500 mg')).toEqual([]);
+	});
+});
