@@ -27,11 +27,30 @@ const FULL_DIARY = {
 	settings: buildSettings('Margaret Ellis-Featherstonehaugh '.repeat(6).trim()),
 };
 
+/** The most symptoms that the summary shows at its regular density, with the longest names. */
+const LONG_SYMPTOM_CODES = [
+	'fever',
+	'other',
+	'injection_site_reaction',
+	'radiation_dermatitis',
+	'palpitations',
+	'memory_impairment',
+	'dyspepsia',
+	'urinary_pain',
+];
+const BUSY_DIARY = {
+	...FULL_DIARY,
+	entries: FULL_DIARY.entries.filter(
+		({ symptomCode }) => !symptomCode || LONG_SYMPTOM_CODES.includes(symptomCode),
+	),
+};
+
 const REPORTS = [
 	{ name: 'empty', diary: {}, dayCount: 30 },
 	{ name: 'typical-7', diary: TYPICAL_DIARY, dayCount: 7 },
 	{ name: 'typical-30', diary: TYPICAL_DIARY, dayCount: 30 },
 	{ name: 'typical-90', diary: TYPICAL_DIARY, dayCount: 90 },
+	{ name: 'busy-90', diary: BUSY_DIARY, dayCount: 90 },
 	{ name: 'full-30', diary: FULL_DIARY, dayCount: 30 },
 	{ name: 'full-90', diary: FULL_DIARY, dayCount: 90 },
 ];

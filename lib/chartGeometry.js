@@ -98,7 +98,12 @@ export function layOutLabels(plot, days, labelWidth) {
 /** Returns the boxes of the time axis: evenly spaced days, counted back from the last day. */
 export function layOutDayTicks(plot, labelWidth) {
 	const { days, dayWidth } = plot;
-	const step = TICK_STEPS.find((dayCount) => dayCount * dayWidth >= labelWidth) ?? days.length;
-	const tickDays = days.filter((_day, index) => (days.length - 1 - index) % step === 0);
-	return layOutLabels(plot, tickDays, labelWidth);
+	for (const step of TICK_STEPS.filter((dayCount) => dayCount * dayWidth >= labelWidth)) {
+		const tickDays = days.filter((_day, index) => (days.length - 1 - index) % step === 0);
+		const labels = layOutLabels(plot, tickDays, labelWidth);
+		if (labels.length === tickDays.length) {
+			return labels;
+		}
+	}
+	return layOutLabels(plot, days.slice(-1), labelWidth);
 }

@@ -9,30 +9,34 @@ export function isWeeklyGrid(dayCount) {
 }
 
 /**
- * Returns `[{ days, grade }]`, oldest first: a cell per day, or per week if `isWeeklyGrid`. Weeks
- * are counted back from the last day, so only the first is short. `grade` is the highest or `null`.
+ * Returns `[{ days, grade, isWarning }]`, oldest first: a cell per day, or per week if
+ * `isWeeklyGrid`. Weeks are counted back from the last day, so only the first is short. `grade` is
+ * the highest, or `null`.
  */
-export function buildGridCells(series) {
+export function buildGridCells({ series, warningDays }) {
 	const daysPerCell = isWeeklyGrid(series.length) ? DAYS_PER_WEEK : 1;
 	return splitIntoChunks([...series].reverse(), daysPerCell)
 		.reverse()
 		.map((points) => {
+			const days = points.map(({ day }) => day).reverse();
 			const grades = listRecordedPoints(points).map(({ value }) => value);
 			return {
-				days: points.map(({ day }) => day).reverse(),
+				days,
 				grade: grades.length > 0 ? Math.max(...grades) : null,
+				isWarning: days.some((day) => warningDays.includes(day)),
 			};
 		});
 }
 
-/** Joins neighbouring `cells` of equal `grade` into one. */
+/** Joins neighbouring `cells` of equal `grade` and `isWarning` into one. */
 export function mergeEqualCells(cells) {
 	const mergedCells = [];
-	for (const { days, grade } of cells) {
-		if (mergedCells.at(-1)?.grade === grade) {
-			mergedCells.at(-1).days.push(...days);
+	for (const cell of cells) {
+		const previousCell = mergedCells.at(-1);
+		if (previousCell?.grade === cell.grade && previousCell.isWarning === cell.isWarning) {
+			previousCell.days.push(...cell.days);
 		} else {
-			mergedCells.push({ days: [...days], grade });
+			mergedCells.push({ ...cell, days: [...cell.days] });
 		}
 	}
 	return mergedCells;

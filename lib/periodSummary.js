@@ -17,6 +17,16 @@ function sumValues(points) {
 	return points.reduce((sum, { value }) => sum + value, 0);
 }
 
+/** Returns an object from each day that has a temperature to its highest `temperatureC`. */
+function getHighestTemperatures(complaints) {
+	const readings = complaints
+		.filter(({ temperatureC }) => temperatureC !== undefined)
+		.sort((first, second) => first.temperatureC - second.temperatureC);
+	return Object.fromEntries(
+		readings.map(({ recordedAt, temperatureC }) => [getDay(recordedAt), temperatureC]),
+	);
+}
+
 function summarizeSymptom(code, complaints, period) {
 	const series = buildGradeSeries(complaints, period);
 	const points = listRecordedPoints(series);
@@ -33,9 +43,14 @@ function summarizeSymptom(code, complaints, period) {
 		dayCountsByGrade: GRADE_LABELS.map(
 			(_label, grade) => points.filter(({ value }) => value === grade).length,
 		),
+		temperaturesByDay: getHighestTemperatures(complaints),
 		warningCount: warnings.length,
 		warningDays: listEntryDays(warnings),
 	};
+}
+
+function compareNames(first, second) {
+	return first.name < second.name ? -1 : 1;
 }
 
 function compareSymptoms(first, second) {
@@ -43,7 +58,7 @@ function compareSymptoms(first, second) {
 		second.worstGrade - first.worstGrade ||
 		second.warningDays.length - first.warningDays.length ||
 		second.gradeSum - first.gradeSum ||
-		(first.name < second.name ? -1 : 1)
+		compareNames(first, second)
 	);
 }
 
@@ -70,7 +85,10 @@ export function groupMedications(medicationEntries) {
 			name: capitalizeText(variants[0][0]),
 			entries: variants.flatMap(([, entries]) => entries),
 		}))
-		.sort((first, second) => second.entries.length - first.entries.length);
+		.sort(
+			(first, second) =>
+				second.entries.length - first.entries.length || compareNames(first, second),
+		);
 }
 
 export function summarizeMedication({ name, entries }) {

@@ -72,7 +72,7 @@ export function describeGradeChart(symptom, cycleStartDays) {
 		describeCoverage(symptom.series),
 		`Worst: ${describeGrade(symptom.worstGrade)}, on ${formatSpokenDay(symptom.worstDay)}.`,
 		`Latest: ${describeGrade(latestPoint.value)}, on ${formatSpokenDay(latestPoint.day)}.`,
-		`Call your team from grade ${getSymptom(symptom.code).warnAtGrade}.`,
+		`The warning zone starts at grade ${getSymptom(symptom.code).warnAtGrade}.`,
 		...describeDays('Warning', symptom.warningDays),
 		...describeDays('New cycle', cycleStartDays),
 	].join(' ');
@@ -99,9 +99,9 @@ export function describeWellbeingChart({ series, meanScore }, cycleStartDays) {
 export function describeGridRow(name, cells) {
 	const sentences = cells
 		.filter(({ grade }) => grade !== null)
-		.map(({ days, grade }) => {
+		.map(({ days, grade, isWarning }) => {
 			const span = [...new Set([days[0], days.at(-1)])].map(formatSpokenDay).join(' to ');
-			return `${span}: grade ${grade}.`;
+			return `${span}: grade ${grade}${isWarning ? ', warning' : ''}.`;
 		});
 	return [`${name}.`, ...sentences].join(' ');
 }

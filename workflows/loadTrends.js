@@ -1,4 +1,4 @@
-import { listEntries } from '@/db/entries';
+import { listEntryFields } from '@/db/entryFields';
 import { getRecentRange } from '@/lib/days';
 import { summarizePeriod } from '@/lib/periodSummary';
 
@@ -6,7 +6,7 @@ import { summarizePeriod } from '@/lib/periodSummary';
 export async function loadTrends({ database, clock }, dayCount) {
 	const period = { now: clock.getNow(), dayCount };
 	const entries = await database.read((connection) =>
-		listEntries(connection, getRecentRange(period)),
+		listEntryFields(connection, getRecentRange(period)),
 	);
 	return summarizePeriod(entries, period);
 }

@@ -61,7 +61,7 @@ export default function ReportSheet() {
 					<SwitchRow
 						{...ENTRY_APPEARANCE.note}
 						title="Include my notes"
-						subtitle="And anything you added to an entry"
+						subtitle="And text added to entries"
 						isOn={includesNotes}
 						onChange={setIncludesNotes}
 					/>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { PeriodControl } from '@/components/trends/PeriodControl';
 import { TrendsContent } from '@/components/trends/TrendsContent';
@@ -8,7 +8,7 @@ import { TrendsEmptyState, TrendsSkeleton } from '@/components/trends/TrendsStat
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { ScreenHeader, TabScreen } from '@/components/ui/Screen';
+import { ScreenFrame, ScreenHeader, ScreenScrollView } from '@/components/ui/Screen';
 import { QueryContent } from '@/components/ui/States';
 import { useTrendsQuery } from '@/hooks/useTrends';
 import { DEFAULT_PERIOD_DAY_COUNT } from '@/lib/trends';
@@ -16,6 +16,11 @@ import { DEFAULT_PERIOD_DAY_COUNT } from '@/lib/trends';
 export default function TrendsScreen() {
 	const [dayCount, setDayCount] = useState(DEFAULT_PERIOD_DAY_COUNT);
 	const query = useTrendsQuery(dayCount);
+	const scrollViewRef = useRef(null);
+	const scrollToTop = useCallback(
+		() => scrollViewRef.current.scrollTo({ y: 0, animated: false }),
+		[],
+	);
 
 	function openReport() {
 		router.navigate({ pathname: '/report', params: { dayCount } });
@@ -27,7 +32,7 @@ export default function TrendsScreen() {
 		}
 		return (
 			<>
-				<TrendsContent summary={summary} />
+				<TrendsContent summary={summary} scrollToTop={scrollToTop} />
 				<RowGroup>
 					<Row
 						icon={FileText}
@@ -45,12 +50,14 @@ export default function TrendsScreen() {
 	);
 
 	return (
-		<TabScreen>
-			<ScreenHeader title="Trends" action={reportButton} />
-			<PeriodControl dayCount={dayCount} onChange={setDayCount} />
-			<QueryContent query={query} skeleton={<TrendsSkeleton />}>
-				{renderSummary}
-			</QueryContent>
-		</TabScreen>
+		<ScreenFrame>
+			<ScreenScrollView ref={scrollViewRef}>
+				<ScreenHeader title="Trends" action={reportButton} />
+				<PeriodControl dayCount={dayCount} onChange={setDayCount} />
+				<QueryContent query={query} skeleton={<TrendsSkeleton />}>
+					{renderSummary}
+				</QueryContent>
+			</ScreenScrollView>
+		</ScreenFrame>
 	);
 }

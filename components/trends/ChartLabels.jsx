@@ -1,10 +1,13 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
 import { Text } from '@/components/ui/Text';
 import { layOutDayTicks, layOutLabels } from '@/lib/chartGeometry';
 import { formatAxisDay, hasWeekdayAxis } from '@/lib/trendText';
 
 const WEEKDAY_LABEL_WIDTH = 32;
-const DATE_LABEL_WIDTH = 46;
-const CYCLE_LABEL_WIDTH = 64;
+const DATE_LABEL_WIDTH = 44;
+const CYCLE_LABEL_WIDTH = 66;
 const LABEL_HEIGHT = 16;
 
 /** Extra room on each side of a label's box, so that enlarged text does not wrap. */
@@ -21,12 +24,19 @@ function CentredLabel({ left, top, width, ...textProps }) {
 	);
 }
 
-export function DayLabels({ plot, top }) {
+/** The time axis. A tick at `tickTop` marks each day, since a label at an edge is off-centre. */
+export function DayLabels({ plot, top, tickTop }) {
 	const width = hasWeekdayAxis(plot.days) ? WEEKDAY_LABEL_WIDTH : DATE_LABEL_WIDTH;
 	return layOutDayTicks(plot, width).map(({ day, left }) => (
-		<CentredLabel key={day} left={left} top={top} width={width}>
-			{formatAxisDay(day, plot.days)}
-		</CentredLabel>
+		<Fragment key={day}>
+			<View
+				className="absolute h-1 w-px bg-input"
+				style={{ left: plot.getX(day) - 0.5, top: tickTop }}
+			/>
+			<CentredLabel left={left} top={top} width={width}>
+				{formatAxisDay(day, plot.days)}
+			</CentredLabel>
+		</Fragment>
 	));
 }
 

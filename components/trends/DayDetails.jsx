@@ -2,17 +2,18 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
-import { GradeBadge } from '@/components/complaints/GradeBadge';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useSettings } from '@/context/SettingsContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { parseDay } from '@/lib/days';
+import { getEntryTitle } from '@/lib/entryText';
 import { formatRelativeDate } from '@/lib/format';
 import { describeGrade, describeScore } from '@/lib/trendText';
+
+import { DayGrade } from './DayGrade';
 
 /** `day` is undefined beyond the ends of the period. */
 function StepButton({ day, onSelectDay, ...buttonProps }) {
@@ -41,12 +42,24 @@ function ValueLine({ name, description, isRecorded, children }) {
 	);
 }
 
+/** "Nausea", or "Fever, 38.4 °C" with the highest temperature of `day`. */
+function getSymptomTitle({ code, temperaturesByDay }, day, temperatureUnit) {
+	const complaint = {
+		entryType: 'complaint',
+		symptomCode: code,
+		temperatureC: temperaturesByDay[day],
+	};
+	return getEntryTitle(complaint, temperatureUnit);
+}
+
 /** The values of `day` in both charts. `symptom` is undefined in a period without complaints. */
 export function DayDetails({ day, summary, symptom, onSelectDay }) {
+	const { temperatureUnit } = useSettings().profile;
 	const { days, wellbeing, cycleStartDays } = summary;
 	const dayIndex = days.indexOf(day);
 	const title = formatRelativeDate(parseDay(day), parseDay(days.at(-1)));
 	const score = wellbeing.series[dayIndex].value;
+	const symptomTitle = symptom && getSymptomTitle(symptom, day, temperatureUnit);
 	const grade = symptom?.series[dayIndex].value ?? null;
 	const isWarning = symptom?.warningDays.includes(day);
 	const gradeDescription = describeGrade(grade) + (isWarning ? ', warning' : '');
@@ -54,7 +67,7 @@ export function DayDetails({ day, summary, symptom, onSelectDay }) {
 	useAnnouncement(
 		[
 			title,
-			symptom && `${symptom.name}: ${gradeDescription}`,
+			symptom && `${symptomTitle}: ${gradeDescription}`,
 			`Well-being: ${describeScore(score)}`,
 		]
 			.filter(Boolean)
@@ -88,11 +101,8 @@ export function DayDetails({ day, summary, symptom, onSelectDay }) {
 				/>
 			</View>
 			{symptom && (
-				<ValueLine name={symptom.name} description={gradeDescription} isRecorded={grade !== null}>
-					<View className="max-w-full flex-row items-center gap-1.5">
-						{isWarning && <Icon icon={TriangleAlert} color="destructive" size={17} />}
-						<GradeBadge grade={grade} />
-					</View>
+				<ValueLine name={symptomTitle} description={gradeDescription} isRecorded={grade !== null}>
+					<DayGrade grade={grade} isWarning={isWarning} />
 				</ValueLine>
 			)}
 			<ValueLine name="Well-being" description={describeScore(score)} isRecorded={score !== null}>

@@ -1,63 +1,48 @@
-import { View } from 'react-native';
-
-import { GradeBadge } from '@/components/complaints/GradeBadge';
-import { Text } from '@/components/ui/Text';
 import { MAX_GRADE } from '@/lib/limits';
 import { getSymptom } from '@/lib/symptoms';
 import { describeGradeChart, formatShortDay } from '@/lib/trendText';
 
 import { CardHeader } from './CardHeader';
 import { ChartCard } from './ChartCard';
+import { DayGrade } from './DayGrade';
+import { Legend } from './Legend';
 
 const AXIS = { maxValue: MAX_GRADE, tickValues: [0, 1, 2, 3, 4] };
 
-function LegendItem({ swatchClassName, label }) {
-	return (
-		<View className="max-w-full flex-row items-center gap-1.5">
-			<View className={swatchClassName} />
-			<Text variant="caption" className="shrink">
-				{label}
-			</Text>
-		</View>
-	);
-}
+const BAND_LEGEND = {
+	label: 'Warning zone',
+	swatchClassName: 'h-3 w-5 rounded-sm bg-destructive-soft',
+};
+const WARNING_LEGEND = {
+	label: 'Day with a warning',
+	swatchClassName: 'h-2.5 w-2.5 rounded-full bg-grade3',
+};
 
 export function GradeCard(props) {
 	const { symptom, summary } = props;
-	const { warnAtGrade } = getSymptom(symptom.code);
+	const { code, name, series, worstGrade, worstDay, warningDays } = symptom;
 
 	const header = (
 		<CardHeader
-			title={symptom.name}
+			title={name}
 			subtitle="Highest grade each day"
-			figure={<GradeBadge grade={symptom.worstGrade} />}
-			figureCaption={`Worst, ${formatShortDay(symptom.worstDay)}`}
+			figure={<DayGrade grade={worstGrade} isWarning={warningDays.includes(worstDay)} />}
+			figureCaption={`Worst, ${formatShortDay(worstDay)}`}
 		/>
-	);
-	const legend = (
-		<View className="flex-row flex-wrap gap-x-4 gap-y-1">
-			<LegendItem
-				swatchClassName="h-3 w-5 rounded-sm bg-destructive-soft"
-				label={`Call your team from grade ${warnAtGrade}`}
-			/>
-			{symptom.warningDays.length > 0 && (
-				<LegendItem swatchClassName="h-2.5 w-2.5 rounded-full bg-grade3" label="Warning" />
-			)}
-		</View>
 	);
 
 	return (
 		<ChartCard
 			{...props}
 			header={header}
-			legend={legend}
+			legend={<Legend items={[BAND_LEGEND, warningDays.length > 0 && WARNING_LEGEND]} />}
 			chart={{
 				description: describeGradeChart(symptom, summary.cycleStartDays),
-				series: symptom.series,
+				series,
 				axis: AXIS,
 				color: 'complaint',
-				warnAtGrade,
-				warningDays: symptom.warningDays,
+				warnAtGrade: getSymptom(code).warnAtGrade,
+				warningDays,
 			}}
 		/>
 	);

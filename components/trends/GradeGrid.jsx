@@ -11,10 +11,11 @@ import { describeGridRow } from '@/lib/trendText';
 
 import { CardHeader } from './CardHeader';
 import { DayLabels } from './ChartLabels';
+import { Legend } from './Legend';
 import { useCardContentWidth } from './useCardContentWidth';
 
 /** The rows shown at first. The time axis repeats after as many rows. */
-const ROWS_PER_BLOCK = 6;
+const ROWS_PER_BLOCK = 8;
 
 /** Above this count, cells are too narrow to read one by one, and equal neighbours are merged. */
 const MAX_SEPARATE_CELL_COUNT = 13;
@@ -22,7 +23,16 @@ const MAX_SEPARATE_CELL_COUNT = 13;
 const AXIS_HEIGHT = 16;
 const AXIS_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function GridCell({ grade, width, isDense }) {
+const GAP_LEGEND = {
+	label: 'Not recorded',
+	swatchClassName: 'h-3.5 w-3.5 rounded-sm border border-dashed border-input',
+};
+const WARNING_LEGEND = {
+	label: 'Warning',
+	swatchClassName: 'h-1 w-3.5 rounded-full bg-destructive',
+};
+
+function GridCell({ grade, isWarning, width, isDense }) {
 	const { colors } = useTheme();
 	const shape = { width, borderRadius: isDense ? 4 : 8 };
 	if (grade === null) {
@@ -40,12 +50,15 @@ function GridCell({ grade, width, isDense }) {
 			>
 				{grade}
 			</Text>
+			{isWarning && (
+				<View className="absolute -bottom-1.5 h-1 w-full rounded-full bg-destructive" />
+			)}
 		</View>
 	);
 }
 
 function GridRow({ symptom, dayWidth }) {
-	const separateCells = buildGridCells(symptom.series);
+	const separateCells = buildGridCells(symptom);
 	const isDense = separateCells.length > MAX_SEPARATE_CELL_COUNT;
 	const cells = isDense ? mergeEqualCells(separateCells) : separateCells;
 	const gap = isDense ? 1 : 3;
@@ -55,10 +68,10 @@ function GridRow({ symptom, dayWidth }) {
 				{symptom.name}
 			</Text>
 			<View className="h-8 flex-row justify-between">
-				{cells.map(({ days, grade }) => (
+				{cells.map(({ days, ...cell }) => (
 					<GridCell
 						key={days[0]}
-						grade={grade}
+						{...cell}
 						width={days.length * dayWidth - gap}
 						isDense={isDense}
 					/>
@@ -73,10 +86,12 @@ export function GradeGrid({ days, symptoms }) {
 	const [isExpanded, setIsExpanded] = useState(false);
 	const width = useCardContentWidth();
 	const plot = createPlot({ days, width, height: AXIS_HEIGHT, padding: AXIS_PADDING });
-	const visibleSymptoms = isExpanded ? symptoms : symptoms.slice(0, ROWS_PER_BLOCK);
+	const isCollapsed = !isExpanded && symptoms.length > ROWS_PER_BLOCK;
+	const visibleSymptoms = isCollapsed ? symptoms.slice(0, ROWS_PER_BLOCK) : symptoms;
+	const hasWarnings = symptoms.some(({ warningCount }) => warningCount > 0);
 
 	return (
-		<Card className="gap-2.5">
+		<Card>
 			<CardHeader
 				title="All complaints"
 				subtitle={`Highest grade each ${isWeeklyGrid(days.length) ? 'week' : 'day'}`}
@@ -85,19 +100,19 @@ export function GradeGrid({ days, symptoms }) {
 				<Fragment key={symptom.code}>
 					{index % ROWS_PER_BLOCK === 0 && (
 						<View aria-hidden className="h-6 border-b border-border">
-							<DayLabels plot={plot} top={2} />
+							<DayLabels plot={plot} top={2} tickTop={19} />
 						</View>
 					)}
 					<GridRow symptom={symptom} dayWidth={plot.dayWidth} />
 				</Fragment>
 			))}
-			<Text variant="caption">0 is none, 4 is very severe. A gap means not recorded.</Text>
-			{symptoms.length > ROWS_PER_BLOCK && (
+			<Legend items={[GAP_LEGEND, hasWarnings && WARNING_LEGEND]} />
+			{isCollapsed && (
 				<Button
-					label={isExpanded ? 'Show fewer' : `Show all ${symptoms.length}`}
+					label={`Show all ${symptoms.length}`}
 					variant="soft"
 					size="pill"
-					onPress={() => setIsExpanded(!isExpanded)}
+					onPress={() => setIsExpanded(true)}
 				/>
 			)}
 		</Card>

@@ -9,8 +9,11 @@ import { ChoiceChip } from '@/components/ui/Chip';
 /** The width of the previous chip that stays visible beside a revealed chip. */
 const REVEAL_OFFSET = 40;
 
-/** One scrolling line of chips. Its button wraps them onto several lines, so no swipe is needed. */
-export function SymptomSelector({ symptoms, value, onChange }) {
+/**
+ * One scrolling line of chips. Its button wraps them onto several lines, so no swipe is needed.
+ * A choice among the wrapped chips collapses them and calls `onCollapse`.
+ */
+export function SymptomSelector({ symptoms, value, onChange, onCollapse }) {
 	const [isExpanded, setIsExpanded] = useState(false);
 	const scrollViewRef = useRef(null);
 
@@ -20,8 +23,11 @@ export function SymptomSelector({ symptoms, value, onChange }) {
 	}
 
 	function selectSymptom(code) {
-		setIsExpanded(false);
 		onChange(code);
+		if (isExpanded) {
+			setIsExpanded(false);
+			onCollapse();
+		}
 	}
 
 	const chips = (

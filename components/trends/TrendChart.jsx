@@ -21,7 +21,7 @@ import { useCardContentWidth } from './useCardContentWidth';
 /** The chart reaches this far into the card's right padding, so that "Today" fits under its day. */
 const RIGHT_OVERHANG = 12;
 const HEIGHT = 148;
-const PADDING = { top: 22, right: 20, bottom: 26, left: 22 };
+const PADDING = { top: 22, right: 18, bottom: 26, left: 22 };
 
 function PlotBackground({ plot, tickValues, cycleStartDays, warnAtGrade }) {
 	const { colors } = useTheme();
@@ -123,7 +123,7 @@ export function TrendChart({
 				</Svg>
 				<ValueLabels plot={plot} tickValues={axis.tickValues} />
 				<CycleLabels plot={plot} cycleStartDays={cycleStartDays} />
-				<DayLabels plot={plot} top={plot.bottom + 8} />
+				<DayLabels plot={plot} top={plot.bottom + 9} tickTop={plot.bottom + 3} />
 			</View>
 		</Touchable>
 	);

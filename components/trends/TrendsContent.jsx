@@ -26,7 +26,7 @@ function MissingChartRow({ entryType, title, subtitle }) {
 }
 
 /** Both charts share the selected day. A choice that a new period lacks is ignored. */
-function Charts({ summary }) {
+function Charts({ summary, scrollToTop }) {
 	const { days, symptoms, wellbeing } = summary;
 	const [symptomCode, setSymptomCode] = useState(null);
 	const [day, setDay] = useState(null);
@@ -41,7 +41,12 @@ function Charts({ summary }) {
 	return (
 		<>
 			{symptoms.length > 1 && (
-				<SymptomSelector symptoms={symptoms} value={symptom.code} onChange={setSymptomCode} />
+				<SymptomSelector
+					symptoms={symptoms}
+					value={symptom.code}
+					onChange={setSymptomCode}
+					onCollapse={scrollToTop}
+				/>
 			)}
 			{symptom && <GradeCard {...cardProps} />}
 			{wellbeing.meanScore === null ? (
@@ -82,10 +87,10 @@ function MedicationList({ medications }) {
 }
 
 /** Memoised, because the screen renders again whenever it gains or loses focus. */
-export const TrendsContent = memo(function TrendsContent({ summary }) {
+export const TrendsContent = memo(function TrendsContent({ summary, scrollToTop }) {
 	return (
 		<>
-			<Charts summary={summary} />
+			<Charts summary={summary} scrollToTop={scrollToTop} />
 			{summary.symptoms.length > 0 && <GradeGrid days={summary.days} symptoms={summary.symptoms} />}
 			{summary.medications.length > 0 && <MedicationList medications={summary.medications} />}
 		</>

@@ -24,18 +24,18 @@ const CYCLE_LABEL_WIDTH = 52;
 const CHART_LAYOUT = {
 	maxValue: MAX_SCORE,
 	width: 690,
-	height: 108,
 	padding: { top: 15, right: 14, bottom: 17, left: 18 },
 };
 
 function renderLabel(x, y, text, fill = COLORS.mutedForeground) {
-	return markup`<text x="${x}" y="${y}" fill="${fill}" font-size="9.5" text-anchor="middle">${text}</text>`;
+	return markup`<text x="${x}" y="${y}" fill="${fill}" font-size="10" text-anchor="middle">${text}</text>`;
 }
 
-function renderDateLabels(plot, y) {
-	return layOutDayTicks(plot, DATE_LABEL_WIDTH).map(({ day, left }) =>
-		renderLabel(left + DATE_LABEL_WIDTH / 2, y, formatShortDay(day)),
-	);
+function renderDateLabels(plot, { labelY, tickY }) {
+	return layOutDayTicks(plot, DATE_LABEL_WIDTH).map(({ day, left }) => [
+		markup`<path d="M${plot.getX(day)} ${tickY}v3" stroke="${COLORS.mutedForeground}"/>`,
+		renderLabel(left + DATE_LABEL_WIDTH / 2, labelY, formatShortDay(day)),
+	]);
 }
 
 function createGridPlot(days) {
@@ -48,17 +48,16 @@ export function renderGridAxis({ days, cycleStartDays }) {
 	const plot = createGridPlot(days);
 	const cyclePath = cycleStartDays.map((day) => `M${plot.getX(day)} 1l4 4-4 4-4-4z`);
 	return markup`<svg viewBox="0 0 ${GRID_WIDTH} 23" height="23">
-		<path d="${cyclePath}" fill="${COLORS.event}"/>${renderDateLabels(plot, 20)}
+		<path d="${cyclePath}" fill="${COLORS.event}"/>${renderDateLabels(plot, { labelY: 19, tickY: 22 })}
 	</svg>`;
 }
 
-function renderGridCell(plot, symptom, { days, grade }) {
+function renderGridCell(plot, symptom, { days, grade, isWarning }) {
 	const x = plot.getX(days[0]) - plot.dayWidth / 2;
 	const width = days.length * plot.dayWidth;
 	if (grade === null) {
 		return markup`<circle cx="${x + width / 2}" cy="7.5" r="0.7" fill="${COLORS.input}"/>`;
 	}
-	const isWarning = days.some((day) => symptom.warningDays.includes(day));
 	const stroke = isWarning ? COLORS.foreground : 'none';
 	const text = `${grade}${getRangeMark(symptom.code, grade)}`;
 	return markup`<rect x="${x + 0.5}" y="0.75" width="${width - 1}" height="13.5" rx="2"
@@ -68,12 +67,12 @@ function renderGridCell(plot, symptom, { days, grade }) {
 export function renderGridRow(days, symptom) {
 	const plot = createGridPlot(days);
 	return markup`<svg viewBox="0 0 ${GRID_WIDTH} ${GRID_ROW_HEIGHT}" height="${GRID_ROW_HEIGHT}" font-weight="700">
-		${buildGridCells(symptom.series).map((cell) => renderGridCell(plot, symptom, cell))}
+		${buildGridCells(symptom).map((cell) => renderGridCell(plot, symptom, cell))}
 	</svg>`;
 }
 
-export function renderWellbeingChart({ days, wellbeing, cycleStartDays }) {
-	const plot = createPlot({ days, ...CHART_LAYOUT });
+export function renderWellbeingChart({ days, wellbeing, cycleStartDays }, height) {
+	const plot = createPlot({ days, height, ...CHART_LAYOUT });
 	const tickValues = [0, 5, MAX_SCORE];
 	const gridPath = tickValues.map((value) => `M${plot.left} ${plot.getY(value)}H${plot.right}`);
 	const cyclePath = cycleStartDays.map((day) => `M${plot.getX(day)} 11V${plot.bottom}`);
@@ -87,6 +86,6 @@ export function renderWellbeingChart({ days, wellbeing, cycleStartDays }) {
 		${layOutLabels(plot, cycleStartDays, CYCLE_LABEL_WIDTH).map(({ left }) =>
 			renderLabel(left + CYCLE_LABEL_WIDTH / 2, 8, 'New cycle', COLORS.event),
 		)}
-		${renderDateLabels(plot, plot.height - 3)}
+		${renderDateLabels(plot, { labelY: plot.height - 3, tickY: plot.bottom })}
 	</svg>`;
 }

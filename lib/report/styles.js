@@ -20,11 +20,11 @@ export const STYLES = markup`
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
 	color: ${COLORS.foreground};
-	font: 11.5px/15px -apple-system, Roboto, Helvetica, Arial, sans-serif;
+	font: 12.5px/17px -apple-system, Roboto, Helvetica, Arial, sans-serif;
 	overflow-wrap: anywhere;
 }
 h1 { font: 700 23px/28px Georgia, serif; }
-h2 { padding: 13px 0 3px; font-size: 13.5px; line-height: 17px; }
+h2 { padding: 18px 0 4px; font-size: 15px; line-height: 18px; }
 h2 small { margin-left: 6px; color: ${COLORS.mutedForeground}; font-size: 10.5px; font-weight: 400; }
 header {
 	display: flex; align-items: flex-end; justify-content: space-between;
@@ -41,20 +41,24 @@ footer, .caption { color: ${COLORS.mutedForeground}; font-size: 10px; line-heigh
 .facts div { flex: 1; padding-left: 10px; border-left: 1px solid ${COLORS.input}; }
 .facts div:first-child { padding-left: 0; border-left: 0; }
 .facts b { display: block; font-size: 17px; line-height: 21px; }
-.row { display: flex; padding: 2px 0; border-bottom: 1px solid ${COLORS.border}; }
+.row { display: flex; padding: 4px 0; border-bottom: 1px solid ${COLORS.border}; }
 .row.head { align-items: flex-end; border-color: ${COLORS.input}; }
-.row .time { flex: 0 0 122px; }
+.row .time { flex: 0 0 130px; }
 .row .label { flex: 0 0 190px; padding-right: 10px; }
 .row .text { flex: 1; min-width: 0; white-space: pre-wrap; }
 .row .tag { flex: none; padding-left: 10px; text-align: right; }
-.row.symptom { padding: 1px 0; }
-.symptom .name { flex: 1; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
-.symptom .worst { flex: 0 0 58px; white-space: nowrap; }
-.symptom .worst b { display: inline-block; width: 15px; }
+.row.symptom:not(.head) { align-items: center; }
+.symptom .name { flex: 1; padding-right: 6px; }
+.symptom .worst { flex: 0 0 62px; white-space: nowrap; }
+.symptom .worst b { display: inline-block; width: 17px; }
 .symptom .count { flex: 0 0 20px; text-align: center; white-space: nowrap; }
 .symptom .counts { flex: 0 0 100px; text-align: center; }
 .symptom .counts span { display: inline-block; }
 .symptom .counts .count { width: 20px; }
 .symptom .grid { flex: 0 0 306px; padding-left: 6px; }
-.remark { padding-top: 4px; font-size: 10.5px; line-height: 13.5px; }
+.remark { padding-top: 6px; }
+.compact { font-size: 11px; line-height: 15px; }
+.compact h2 { padding: 12px 0 2px; }
+.compact .row { padding: 1.5px 0; }
+.compact .remark { padding-top: 4px; font-size: 10.5px; line-height: 13.5px; }
 `;

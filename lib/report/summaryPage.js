@@ -5,6 +5,7 @@ import { formatCount, formatInteger } from '@/lib/format';
 import { EVENT_TYPE_LABELS } from '@/lib/labels';
 import { formatTemperature } from '@/lib/temperature';
 import { describeScore, formatPeriod } from '@/lib/trendText';
+import { getWarningLevel } from '@/lib/warning';
 
 import { renderWellbeingChart } from './graphics';
 import { markup } from './markup';
@@ -17,9 +18,11 @@ import {
 } from './sections';
 import { getRangeMark, shortenText } from './text';
 
-// These limits keep the summary of any diary on one page; `npm run reports` checks that.
+// These limits keep the summary of any diary on one page; dev/renderReports.js checks that.
 export const SUMMARY_WARNING_COUNT = 5;
 export const SUMMARY_SYMPTOM_COUNT = 12;
+const MAX_REGULAR_SYMPTOM_COUNT = 8;
+const CHART_HEIGHTS = { regular: 150, compact: 108 };
 const SUMMARY_NAME_COUNT = 4;
 const MAX_LISTED_NAME_LENGTH = 24;
 const MAX_HEADER_TEXT_LENGTH = 70;
@@ -60,7 +63,7 @@ function renderFacts({ summary, warnings, temperatures, temperatureUnit, cycleDa
 }
 
 function renderRemark(label, items) {
-	return items.length > 0 && markup`<p class="remark"><b>${label}:</b> ${items.join(', ')}.</p>`;
+	return items.length > 0 && markup`<p class="remark"><b>${label}:</b> ${items.join(', ')}</p>`;
 }
 
 /** Returns the first of `names`, shortened, and the count of the rest. */
@@ -73,12 +76,14 @@ function listFirstNames(names) {
 }
 
 function renderWarnings({ warnings, temperatureUnit }) {
+	const isEmergency = (complaint) => getWarningLevel(complaint) === 'emergency';
 	return renderSection({
 		title: 'Warnings',
 		subtitle:
 			warnings.length > SUMMARY_WARNING_COUNT &&
-			`The latest ${SUMMARY_WARNING_COUNT} of ${formatInteger(warnings.length)}. All are listed under Details.`,
-		rows: warnings
+			`${SUMMARY_WARNING_COUNT} of ${formatInteger(warnings.length)}: emergencies first, then the latest. All are listed under Details.`,
+		rows: [...warnings]
+			.sort((first, second) => isEmergency(second) - isEmergency(first))
 			.slice(0, SUMMARY_WARNING_COUNT)
 			.map((complaint) => renderWarningRow(complaint, temperatureUnit)),
 	});
@@ -102,7 +107,7 @@ function renderSymptoms({ summary, otherComplaints }) {
 	];
 }
 
-function renderWellbeing({ summary }) {
+function renderWellbeing({ summary }, density) {
 	const { recordedDayCount } = summary.wellbeing;
 	if (recordedDayCount === 0) {
 		return markup`<h2>Well-being</h2><p>Not recorded in this period.</p>`;
@@ -110,7 +115,7 @@ function renderWellbeing({ summary }) {
 	return renderSection({
 		title: 'Well-being',
 		subtitle: `Daily average, 0 very bad to 10 very good. Recorded on ${formatCount(recordedDayCount, 'day')}.`,
-		rows: [renderWellbeingChart(summary)],
+		rows: [renderWellbeingChart(summary, CHART_HEIGHTS[density])],
 	});
 }
 
@@ -123,15 +128,16 @@ function listEventCounts(events) {
 /** Page one, which a nurse can use without the rest. */
 export function renderSummaryPage(report) {
 	const { summary, events } = report;
+	const density = summary.symptoms.length > MAX_REGULAR_SYMPTOM_COUNT ? 'compact' : 'regular';
 	const body =
 		summary.recordedDayCount === 0
 			? markup`<h2>No entries in this period</h2>`
 			: [
 					renderWarnings(report),
 					renderSymptoms(report),
-					renderWellbeing(report),
+					renderWellbeing(report, density),
 					renderRemark('Medicines', listFirstNames(summary.medications.map(({ name }) => name))),
 					renderRemark('Events', listEventCounts(events)),
 				];
-	return markup`<div class="summary">${renderHeader(report, 'Symptom report')}${renderFacts(report)}${body}${FOOTER}</div>`;
+	return markup`<div class="summary ${density}">${renderHeader(report, 'Symptom report')}${renderFacts(report)}${body}${FOOTER}</div>`;
 }

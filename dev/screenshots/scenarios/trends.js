@@ -76,7 +76,7 @@ const TRENDS_SCENARIOS = [
 			act: (page) => tapButton(page, 'Show all 20'),
 			scrollText: 'All complaints',
 		}),
-		expectedText: 'Show fewer',
+		expectedText: 'Dry mouth',
 	},
 	{
 		name: 'trends-longest',
