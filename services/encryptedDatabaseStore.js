@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { CodedError } from '@/lib/errors';
@@ -25,9 +25,11 @@ function getKeyName(fileName) {
 	return `databaseKey.${fileName}`;
 }
 
-async function createKeyedFileName() {
+/** Stores the key, then creates the empty file, by which `open` and `destroy` find that key. */
+async function createKeyedFile(directory) {
 	const fileName = `${crypto.createId()}.db`;
 	await secureStore.setItem(getKeyName(fileName), crypto.createSecret());
+	new File(directory, fileName).create();
 	return fileName;
 }
 
@@ -44,7 +46,7 @@ export const encryptedDatabaseStore = {
 	async open() {
 		const directory = getActiveDirectory();
 		directory.create({ intermediates: true, idempotent: true });
-		const fileName = findDatabaseFileName(directory) ?? (await createKeyedFileName());
+		const fileName = findDatabaseFileName(directory) ?? (await createKeyedFile(directory));
 		const key = await secureStore.getItem(getKeyName(fileName));
 		if (key === null) {
 			throw new CodedError('database-key-missing', `SecureStore holds no key for ${fileName}`);
@@ -63,7 +65,8 @@ export const encryptedDatabaseStore = {
 	async quarantine() {
 		const directory = getActiveDirectory();
 		if (directory.exists) {
-			directory.rename(`quarantined-${crypto.createId()}`);
+			// Before Android 8, `rename` leaves the contents of a directory where they were.
+			await directory.move(new Directory(getRootDirectory(), `quarantined-${crypto.createId()}`));
 		}
 	},
 
@@ -71,10 +74,11 @@ export const encryptedDatabaseStore = {
 		const rootDirectory = getRootDirectory();
 		for (const directory of rootDirectory.exists ? rootDirectory.list() : []) {
 			const fileName = findDatabaseFileName(directory);
-			directory.delete();
+			// The key goes first: without the file's name, a retry could not find it.
 			if (fileName) {
 				await secureStore.deleteItem(getKeyName(fileName));
 			}
+			directory.delete();
 		}
 	},
 };

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const SHARED_DIRECTORY_NAME = 'Shared';
+const PICKED_FILE_NAME = 'picked-file';
 
 /** Linden's own cache directory, and those that expo-document-picker and expo-print write to. */
 const TEMPORARY_DIRECTORY_NAMES = [SHARED_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
@@ -30,13 +32,21 @@ export const files = {
 	shareFile: (uri, mimeType) =>
 		shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] }),
 
-	/** Returns `{ name, byteCount, readText }`, or `null` if the patient cancels. */
+	/**
+	 * Returns `{ name, byteCount, readText }`, or `null` if the patient cancels. Every type can be
+	 * picked, since mail and storage apps label a JSON file in many ways.
+	 */
 	async pickFile() {
-		const { canceled, assets } = await getDocumentAsync();
+		const { canceled, assets } = await getDocumentAsync({
+			// iOS always hands over a copy, in an inbox that `deleteTemporaryFiles` does not cover.
+			// That copy is moved, where a second one would leave it behind.
+			copyToCacheDirectory: Platform.OS === 'android',
+		});
 		if (canceled) {
 			return null;
 		}
-		const file = new File(assets[0].uri);
+		const file = getTemporaryFile(PICKED_FILE_NAME);
+		await new File(assets[0].uri).move(file, { overwrite: true });
 		return { name: assets[0].name, byteCount: file.size, readText: () => file.text() };
 	},
 
