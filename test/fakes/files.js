@@ -1,3 +1,8 @@
+/** Returns what `files.pickFile` resolves to for a file that holds `text`. */
+export function createFakePickedFile({ name, text }) {
+	return { name, byteCount: Buffer.byteLength(text), readText: async () => text };
+}
+
 /** Records temporary and shared files. `pickedFile` is `{ name, text }`, or `null` to cancel. */
 export function createFakeFiles() {
 	const files = {
@@ -15,13 +20,7 @@ export function createFakeFiles() {
 			files.sharedFiles.push({ uri, mimeType, text: files.temporaryFiles.get(uri) });
 		},
 
-		async pickFile() {
-			if (files.pickedFile === null) {
-				return null;
-			}
-			const { name, text } = files.pickedFile;
-			return { name, byteCount: Buffer.byteLength(text), readText: async () => text };
-		},
+		pickFile: async () => files.pickedFile && createFakePickedFile(files.pickedFile),
 
 		deleteTemporaryFiles: async () => files.temporaryFiles.clear(),
 	};
