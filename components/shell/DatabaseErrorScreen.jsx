@@ -16,7 +16,7 @@ const TEXTS_BY_ERROR_CODE = {
 	'database-key-missing': {
 		title: 'This phone cannot unlock your diary',
 		message:
-			'Your diary is encrypted, and its key stays on the phone that made it. This happens after a phone is restored from a backup.',
+			'Your diary is encrypted, and its key stays on the phone that made it. This happens after a phone is restored from a backup. If you have an export, you can restore it.',
 	},
 	'database-newer': {
 		title: 'Linden needs an update',
@@ -24,9 +24,10 @@ const TEXTS_BY_ERROR_CODE = {
 	},
 };
 
-export function DatabaseErrorScreen({ error, isRetrying, onRetry }) {
+export function DatabaseErrorScreen({ error, isRetrying, onRetry, onRestore }) {
 	const { askConfirmation } = useOverlayActions();
 	const quarantine = useDatabaseQuarantine();
+	const isKeyMissing = error?.code === 'database-key-missing';
 
 	async function startNewDiary() {
 		const isConfirmed = await askConfirmation({
@@ -43,7 +44,16 @@ export function DatabaseErrorScreen({ error, isRetrying, onRetry }) {
 
 	return (
 		<FailurePage icon={BookLock} {...(TEXTS_BY_ERROR_CODE[error?.code] ?? DEFAULT_TEXT)}>
-			<Button label="Retry" isBusy={isRetrying} onPress={onRetry} />
+			{isKeyMissing && <Button label="Restore from an export" onPress={onRestore} />}
+			<Button
+				label="Retry"
+				variant={isKeyMissing ? 'soft' : 'primary'}
+				isBusy={isRetrying}
+				onPress={onRetry}
+			/>
+			{!isKeyMissing && (
+				<Button label="Restore from an export" variant="soft" onPress={onRestore} />
+			)}
 			<Button label="Start a new diary" variant="muted" onPress={startNewDiary} />
 		</FailurePage>
 	);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 
+import { ExportSuggestion } from '@/components/ownData/ExportSuggestion';
 import { BlockedReminderBanner } from '@/components/settings/BlockedReminderBanner';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -22,6 +23,7 @@ export function TodayPrompts() {
 				</RowGroup>
 			)}
 			<BlockedReminderBanner />
+			<ExportSuggestion />
 		</>
 	);
 }
