@@ -32,7 +32,7 @@ export default function DiaryScreen() {
 
 	const header = (
 		<View className="gap-3 pb-2 pt-4">
-			<DiaryHeader onJumpToToday={selectedDay === today ? undefined : () => selectDay(today)} />
+			<DiaryHeader isTodaySelected={selectedDay === today} onJumpToToday={() => selectDay(today)} />
 			{monthQuery.isError ? (
 				<ErrorState title="The calendar could not be loaded" onRetry={refetchQueries} />
 			) : (

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/context/ThemeProvider';
 import { describeCalendarDay } from '@/lib/calendar';
+import { ENTRY_TYPES } from '@/lib/entries';
 
 /** One dot for each entry type. A warning turns the complaint's dot into a triangle. */
 function DayMarks({ summary }) {
@@ -15,14 +16,20 @@ function DayMarks({ summary }) {
 	if (summary === undefined) {
 		return <View className="h-1.5 w-5 rounded-full bg-muted" />;
 	}
+	// Five full-size marks would touch those of the next day on a narrow phone.
+	const dotSize = summary.entryTypes.length === ENTRY_TYPES.length ? 5 : 6;
 	return summary.entryTypes.map((entryType) =>
 		entryType === 'complaint' && summary.hasWarning ? (
 			<Icon key="warning" icon={TriangleAlert} color="destructive" size={12} />
 		) : (
 			<View
 				key={entryType}
-				className="h-1.5 w-1.5 rounded-full"
-				style={{ backgroundColor: colors[ENTRY_APPEARANCE[entryType].tone] }}
+				className="rounded-full"
+				style={{
+					width: dotSize,
+					height: dotSize,
+					backgroundColor: colors[ENTRY_APPEARANCE[entryType].tone],
+				}}
 			/>
 		),
 	);

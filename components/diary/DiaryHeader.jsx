@@ -6,20 +6,20 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ScreenHeader } from '@/components/ui/Screen';
 
-/** The jump to today appears only if `onJumpToToday` is given. */
-export function DiaryHeader({ onJumpToToday }) {
+/** "Today" is disabled rather than hidden: at large text, its row would move the calendar. */
+export function DiaryHeader({ isTodaySelected, onJumpToToday }) {
 	const actions = (
 		<View className="flex-row items-center gap-2">
-			{onJumpToToday && (
-				<Button
-					label="Today"
-					aria-label="Go to today"
-					icon={CalendarCheck}
-					variant="soft"
-					size="pill"
-					onPress={onJumpToToday}
-				/>
-			)}
+			<Button
+				label="Today"
+				aria-label="Go to today"
+				icon={CalendarCheck}
+				variant={isTodaySelected ? 'ghost' : 'soft'}
+				color={isTodaySelected ? 'input' : 'primary'}
+				disabled={isTodaySelected}
+				size="pill"
+				onPress={onJumpToToday}
+			/>
 			<IconButton
 				label="Search the diary"
 				icon={Search}

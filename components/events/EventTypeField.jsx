@@ -19,7 +19,7 @@ import { EVENT_TYPES } from '@/lib/entries';
 import { EVENT_TYPE_LABELS } from '@/lib/labels';
 
 const OPTIONS = {
-	hospital_visit: { icon: Hospital, hint: 'An appointment, test or scan' },
+	hospital_visit: { icon: Hospital, hint: 'A clinic, test or scan' },
 	therapy_cycle_start: { icon: Syringe, hint: 'Counts as cycle day 1' },
 	fall: { icon: Footprints, hint: 'Even if you were not hurt' },
 	emergency_visit: { icon: Ambulance, hint: 'Urgent or unplanned care' },

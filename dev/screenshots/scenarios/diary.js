@@ -65,7 +65,7 @@ export const scenarios = [
 	{
 		name: 'diary-error',
 		...DIARY,
-		faults: { failSql: 'FROM entries WHERE entry_type' },
+		faults: { failSql: 'time >= ' },
 		expectedText: 'The calendar could not be loaded',
 	},
 	{ name: 'search', ...SEARCH, expectedText: 'Find a complaint' },
