@@ -36,7 +36,6 @@ const LONG_SYMPTOM_CODES = [
 	'palpitations',
 	'memory_impairment',
 	'dyspepsia',
-	'urinary_pain',
 ];
 const BUSY_DIARY = {
 	...FULL_DIARY,

@@ -46,7 +46,7 @@ function GridCell({ grade, isWarning, width, isDense }) {
 			<Text
 				variant={isDense ? 'fixedCaption' : 'fixed'}
 				color={`grade${grade}Foreground`}
-				className="font-bold"
+				className="w-6 text-center font-bold"
 			>
 				{grade}
 			</Text>

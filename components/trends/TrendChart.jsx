@@ -98,14 +98,8 @@ export function TrendChart({
 	}
 
 	return (
-		<Touchable
-			label={description}
-			accessibilityHint="Shows the values of one day at a time"
-			style={{ width, height: HEIGHT }}
-			onPressIn={({ nativeEvent }) => (touchX.current = nativeEvent.locationX)}
-			onPress={selectTouchedDay}
-		>
-			<View aria-hidden style={{ pointerEvents: 'none' }}>
+		<View style={{ width, height: HEIGHT }}>
+			<View aria-hidden>
 				<Svg width={width} height={HEIGHT}>
 					<PlotBackground
 						plot={plot}
@@ -125,6 +119,14 @@ export function TrendChart({
 				<CycleLabels plot={plot} cycleStartDays={cycleStartDays} />
 				<DayLabels plot={plot} top={plot.bottom + 9} tickTop={plot.bottom + 3} />
 			</View>
-		</Touchable>
+			{/* It has no children, so that `locationX` is always relative to the chart. */}
+			<Touchable
+				label={description}
+				accessibilityHint="Shows the values of one day at a time"
+				className="absolute inset-0 active:bg-card"
+				onPressIn={({ nativeEvent }) => (touchX.current = nativeEvent.locationX)}
+				onPress={selectTouchedDay}
+			/>
+		</View>
 	);
 }

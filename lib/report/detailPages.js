@@ -10,7 +10,7 @@ import { isWarningEntry } from '@/lib/warning';
 
 import { markup } from './markup';
 import {
-	FOOTER,
+	LEGEND,
 	renderEntryRow,
 	renderSection,
 	renderSymptomSection,
@@ -21,6 +21,13 @@ import { formatComplaintGrade, formatEntryTime, isOtherComplaint, WARNING_MARK }
 
 function getWarningTag(entry) {
 	return isWarningEntry(entry) && `${WARNING_MARK} Warning`;
+}
+
+/** At the compact density, all remaining symptoms fit on one page with their column header. */
+function renderRemainingSymptoms({ summary }) {
+	const symptoms = summary.symptoms.slice(SUMMARY_SYMPTOM_COUNT);
+	const section = renderSymptomSection('Complaints, continued', summary, symptoms);
+	return section && markup`<div class="compact">${section}</div>`;
 }
 
 function renderAllWarnings({ warnings, temperatureUnit }) {
@@ -93,13 +100,12 @@ function renderTextSection(title, entries, temperatureUnit) {
 
 /** The pages after the summary, or `null` if the diary leaves nothing to add. */
 export function renderDetailPages(report) {
-	const { summary, entries, events, temperatureUnit } = report;
+	const { entries, events, temperatureUnit } = report;
 	const annotatedEntries = entries.filter(
 		(entry) => entry.text && entry.entryType !== 'event' && !isOtherComplaint(entry),
 	);
-	const remainingSymptoms = summary.symptoms.slice(SUMMARY_SYMPTOM_COUNT);
 	const sections = [
-		renderSymptomSection('Complaints, continued', summary, remainingSymptoms),
+		renderRemainingSymptoms(report),
 		renderAllWarnings(report),
 		renderOtherComplaints(report),
 		renderTemperatures(report),
@@ -108,6 +114,6 @@ export function renderDetailPages(report) {
 		renderTextSection('Notes', annotatedEntries, temperatureUnit),
 	].filter(Boolean);
 	return sections.length > 0
-		? markup`<div class="details">${renderHeader(report, 'Details')}${sections}${FOOTER}</div>`
+		? markup`<div class="details">${renderHeader(report, 'Details')}${LEGEND}${sections}</div>`
 		: null;
 }

@@ -19,6 +19,9 @@ import {
 
 const MAX_OTHER_NAME_LENGTH = 30;
 
+/** A longer text goes below its label, across the page. */
+const MAX_COLUMN_TEXT_LENGTH = 120;
+
 /**
  * Renders nothing without `rows`. No row is split across pages, and the heading and `columnHeader`
  * stay with the first row.
@@ -33,7 +36,8 @@ export function renderSection({ title, subtitle, columnHeader, rows }) {
 }
 
 export function renderEntryRow(entry, { label, text, tag }) {
-	return markup`<div class="row">
+	const isLong = text?.length > MAX_COLUMN_TEXT_LENGTH;
+	return markup`<div class="row ${isLong && 'long'}">
 		<span class="time">${formatEntryTime(entry)}</span>
 		<b class="label">${label}</b>
 		<span class="text" dir="auto">${text}</span>
@@ -86,9 +90,9 @@ export function renderSymptomSection(title, summary, symptoms) {
 	});
 }
 
-export const FOOTER = markup`<footer>
+export const LEGEND = markup`<p class="caption">
 	<b>Grades are patient-reported</b> and follow CTCAE v5.0: 0 none, 1 mild, 2 moderate, 3 severe,
 	4 very severe. *&nbsp;Beyond the term’s CTCAE range. ${WARNING_MARK}&nbsp;or an outlined cell: a
 	warning, which advises the patient to call and alerts nobody. ◆&nbsp;Cycle start. A dot or a gap
 	means not recorded, not symptom-free.
-</footer>`;
+</p>`;

@@ -34,7 +34,8 @@ header .patient { max-width: 52%; padding-left: 16px; text-align: right; }
 header .patient b { font-size: 14px; }
 footer { margin-top: 10px; padding-top: 5px; border-top: 1px solid ${COLORS.input}; }
 svg { display: block; width: 100%; overflow: visible; }
-footer, .caption { color: ${COLORS.mutedForeground}; font-size: 10px; line-height: 13px; }
+.details > .caption { padding-top: 5px; }
+.caption { color: ${COLORS.mutedForeground}; font-size: 10px; line-height: 13px; }
 .details { break-before: page; page-break-before: always; }
 .unbroken, footer { break-inside: avoid; page-break-inside: avoid; }
 .facts { display: flex; padding-top: 9px; }
@@ -46,7 +47,9 @@ footer, .caption { color: ${COLORS.mutedForeground}; font-size: 10px; line-heigh
 .row .time { flex: 0 0 130px; }
 .row .label { flex: 0 0 190px; padding-right: 10px; }
 .row .text { flex: 1; min-width: 0; white-space: pre-wrap; }
-.row .tag { flex: none; padding-left: 10px; text-align: right; }
+.row.long { flex-wrap: wrap; }
+.row.long .text { order: 1; flex-basis: 100%; }
+.row .tag { margin-left: auto; flex: none; padding-left: 10px; text-align: right; }
 .row.symptom:not(.head) { align-items: center; }
 .symptom .name { flex: 1; padding-right: 6px; }
 .symptom .worst { flex: 0 0 62px; white-space: nowrap; }

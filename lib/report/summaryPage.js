@@ -10,8 +10,8 @@ import { getWarningLevel } from '@/lib/warning';
 import { renderWellbeingChart } from './graphics';
 import { markup } from './markup';
 import {
-	FOOTER,
 	formatSymptomName,
+	LEGEND,
 	renderSection,
 	renderSymptomSection,
 	renderWarningRow,
@@ -21,8 +21,9 @@ import { getRangeMark, shortenText } from './text';
 // These limits keep the summary of any diary on one page; dev/renderReports.js checks that.
 export const SUMMARY_WARNING_COUNT = 5;
 export const SUMMARY_SYMPTOM_COUNT = 12;
-const MAX_REGULAR_SYMPTOM_COUNT = 8;
-const CHART_HEIGHTS = { regular: 150, compact: 108 };
+const LATEST_WARNING_COUNT = 2;
+const MAX_REGULAR_SYMPTOM_COUNT = 7;
+const CHART_HEIGHTS = { regular: 132, compact: 108 };
 const SUMMARY_NAME_COUNT = 4;
 const MAX_LISTED_NAME_LENGTH = 24;
 const MAX_HEADER_TEXT_LENGTH = 70;
@@ -75,17 +76,26 @@ function listFirstNames(names) {
 	];
 }
 
+/** Returns the latest of `warnings` (newest first), then emergencies before the rest. */
+function selectSummaryWarnings(warnings) {
+	const candidates = new Set([
+		...warnings.slice(0, LATEST_WARNING_COUNT),
+		...warnings.filter((complaint) => getWarningLevel(complaint) === 'emergency'),
+		...warnings,
+	]);
+	const selection = [...candidates].slice(0, SUMMARY_WARNING_COUNT);
+	return warnings.filter((complaint) => selection.includes(complaint));
+}
+
 function renderWarnings({ warnings, temperatureUnit }) {
-	const isEmergency = (complaint) => getWarningLevel(complaint) === 'emergency';
 	return renderSection({
 		title: 'Warnings',
 		subtitle:
 			warnings.length > SUMMARY_WARNING_COUNT &&
-			`${SUMMARY_WARNING_COUNT} of ${formatInteger(warnings.length)}: emergencies first, then the latest. All are listed under Details.`,
-		rows: [...warnings]
-			.sort((first, second) => isEmergency(second) - isEmergency(first))
-			.slice(0, SUMMARY_WARNING_COUNT)
-			.map((complaint) => renderWarningRow(complaint, temperatureUnit)),
+			`${SUMMARY_WARNING_COUNT} of ${formatInteger(warnings.length)}: the latest and the most urgent. All are listed under Details.`,
+		rows: selectSummaryWarnings(warnings).map((complaint) =>
+			renderWarningRow(complaint, temperatureUnit),
+		),
 	});
 }
 
@@ -139,5 +149,5 @@ export function renderSummaryPage(report) {
 					renderRemark('Medicines', listFirstNames(summary.medications.map(({ name }) => name))),
 					renderRemark('Events', listEventCounts(events)),
 				];
-	return markup`<div class="summary ${density}">${renderHeader(report, 'Symptom report')}${renderFacts(report)}${body}${FOOTER}</div>`;
+	return markup`<div class="summary ${density}">${renderHeader(report, 'Symptom report')}${renderFacts(report)}${body}<footer>${LEGEND}</footer></div>`;
 }

@@ -94,6 +94,19 @@ test('an old emergency stays on page one among many later warnings', async () =>
 	expect(details.match(/Call team|Emergency/g)).toHaveLength(9);
 });
 
+test('the latest warning stays on page one among many earlier emergencies', async () => {
+	const entries = [
+		buildComplaint({ grade: 3 }),
+		...Array.from({ length: 8 }, () =>
+			buildComplaint({ grade: 4, recordedAt: getTimeDaysAgo(20) }),
+		),
+	];
+
+	expect((await loadPages({ entries })).summary).toContain(
+		'Mon 11 Jan, 19:04 Nausea Grade 3, severe Call team',
+	);
+});
+
 test('page one names every one of 51 symptoms', async () => {
 	const entries = SYMPTOMS.map(({ code }) =>
 		buildComplaint({ symptomCode: code, text: 'Hiccups' }),
