@@ -14,6 +14,9 @@ const STEPS_BY_PERMISSION = {
 	undetermined: 'cameraPrompt',
 };
 
+/** After these errors at consent, the offer on screen can no longer be agreed to. */
+const OFFER_ERROR_CODES = ['invalid-code', 'consent-changed'];
+
 /** The state and actions of "Link a centre". `step` names what to show. */
 export function useLinkFlow() {
 	const { centre, haptics } = useServices();
@@ -53,7 +56,7 @@ export function useLinkFlow() {
 			return 'unavailable';
 		}
 		if (check.isSuccess) {
-			return link.error?.code === 'invalid-code' ? 'failed' : 'consent';
+			return OFFER_ERROR_CODES.includes(link.error?.code) ? 'failed' : 'consent';
 		}
 		if (isTyping) {
 			return 'typing';
@@ -76,9 +79,11 @@ export function useLinkFlow() {
 		reportCameraError: () => setIsCameraBroken(true),
 		submitScan: (payload) => startOnce(check, parseQrPayload(payload)),
 		submitTypedCode: () => startOnce(check, parseTypedCode(typedCode)),
-		retryCheck: () => startOnce(check, check.variables),
-		agreeAndLink: () =>
-			startOnce(link, { credential: check.data.credential, includeEarlierEntries }),
+		retryCheck() {
+			link.reset();
+			startOnce(check, check.variables);
+		},
+		agreeAndLink: () => startOnce(link, { offer: check.data, includeEarlierEntries }),
 		changeTypedCode(text) {
 			setTypedCode(text);
 			clearAttempt();

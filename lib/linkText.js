@@ -4,6 +4,10 @@ const ERROR_TEXTS = {
 		title: 'This code is not valid, ask your centre for a new one',
 		detail: 'A code works once, and only for a limited time. Nothing has been stored.',
 	},
+	'consent-changed': {
+		title: 'Your centre has changed its consent text',
+		detail: 'Nothing has been stored. Tap Try again to read the new text.',
+	},
 	offline: {
 		title: 'No connection',
 		detail: 'Linking needs Wi-Fi or mobile data. Nothing has been stored.',

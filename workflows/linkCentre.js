@@ -23,7 +23,11 @@ export async function checkLinkCode(services, code) {
 	return { ...offer, credential, localEntryCount: await services.database.read(countLocalEntries) };
 }
 
-async function redeemCode(services, session, credential) {
+async function redeemCode(services, session, { credential, consentText }) {
+	// The server records its current text as the one that the patient agreed to.
+	if (session.offer.consentText !== consentText) {
+		throw new CodedError('consent-changed', 'consentText differs from the text that was shown');
+	}
 	// Stored first: if the reply is lost, only this credential can still use the code.
 	await writeCredential(services, credential);
 	try {
@@ -36,15 +40,15 @@ async function redeemCode(services, session, credential) {
 	}
 }
 
-/** Redeems the `credential` of an offer that the patient agreed to. It sends no entry. */
-export function linkCentre(services, { credential, includeEarlierEntries }) {
+/** Redeems the `offer` from `checkLinkCode` that the patient agreed to. It sends no entry. */
+export function linkCentre(services, { offer, includeEarlierEntries }) {
 	const { database, clock } = services;
 	return runExclusively(services, async () => {
 		if ((await database.read(readSettings)).centreLink) {
 			throw new CodedError('already-linked', 'centreLink is set; call unlinkCentre first');
 		}
-		const centreLink = await runSignedIn(services, credential, (session) =>
-			redeemCode(services, session, credential),
+		const centreLink = await runSignedIn(services, offer.credential, (session) =>
+			redeemCode(services, session, offer),
 		);
 		await database.write(async (connection) => {
 			await writeSettings(connection, { centreLink });

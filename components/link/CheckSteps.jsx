@@ -37,7 +37,7 @@ export function Failure({ flow: { error } }) {
 export function FailureActions({ flow, onClose }) {
 	return flow.error.code === 'invalid-code' ? (
 		<>
-			<Button label="Scan another code" icon={ScanQrCode} onPress={flow.startScanning} />
+			<Button label="Scan again" icon={ScanQrCode} onPress={flow.startScanning} />
 			<TypeCodeButton flow={flow} />
 		</>
 	) : (

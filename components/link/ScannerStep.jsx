@@ -48,7 +48,17 @@ export function ScannerStep({ flow }) {
 				</Suspense>
 				<ScanFrame size={previewHeight * FRAME_SIZE_RATIO} />
 			</View>
-			<View className="gap-1 px-2 pt-1">
+			<View className="-mt-9 self-center rounded-full border-4 border-background bg-background">
+				{' '}
+				<Button
+					label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+					icon={isTorchOn ? FlashlightOff : Flashlight}
+					variant={isTorchOn ? 'primary' : 'card'}
+					size="pill"
+					onPress={() => setIsTorchOn(!isTorchOn)}
+				/>
+			</View>
+			<View className="gap-1 px-2">
 				<Text variant="heading" className="text-center">
 					Hold the code in the frame
 				</Text>
@@ -56,14 +66,6 @@ export function ScannerStep({ flow }) {
 					It scans by itself. There is nothing to press.
 				</Text>
 			</View>
-			<Button
-				label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-				icon={isTorchOn ? FlashlightOff : Flashlight}
-				variant={isTorchOn ? 'primary' : 'card'}
-				size="pill"
-				className="self-center"
-				onPress={() => setIsTorchOn(!isTorchOn)}
-			/>
 		</>
 	);
 }

@@ -13,12 +13,7 @@ const FIELD_LABEL = 'Code from your centre';
 
 export function TypeCodeButton({ flow }) {
 	return (
-		<Button
-			label="Type the code instead"
-			icon={KeyboardIcon}
-			variant="soft"
-			onPress={flow.startTyping}
-		/>
+		<Button label="Type the code" icon={KeyboardIcon} variant="soft" onPress={flow.startTyping} />
 	);
 }
 

@@ -149,11 +149,11 @@ test.each([
 test('a sign-in that answers after its timeout does not continue the link', async () => {
 	const { code, patientRef } = await createCentreWithCode();
 	const phone = await createPhone();
-	const { credential } = await checkLinkCode(phone, code);
+	const offer = await checkLinkCode(phone, code);
 	phone.timeouts.signInMs = 2000;
 	phone.proxy.injectFault('signIn', 'stall');
 
-	await expect(linkCentre(phone, { credential })).rejects.toMatchObject({ code: 'sign-in-failed' });
+	await expect(linkCentre(phone, { offer })).rejects.toMatchObject({ code: 'sign-in-failed' });
 	phone.proxy.chooseFault = () => 'none';
 	await phone.proxy.deliverStalledRequests();
 

@@ -97,7 +97,7 @@ test('a QR code of another kind is invalid without a request', async () => {
 
 test('a mistyped code stays in its field, and links once corrected', async () => {
 	await openLinkSheet();
-	await tapButton('Type the code instead');
+	await tapButton('Type the code');
 	await typeText('Code from your centre', '0123-4567-89ab');
 	await tapButton('Check the code');
 	expect(screen.getByText(INVALID_MESSAGE)).toBeOnTheScreen();
@@ -131,6 +131,19 @@ test('Not now at consent redeems nothing', async () => {
 
 	expect(screen.getByText('No centre linked')).toBeOnTheScreen();
 	expect(services.centre.calls).toEqual(['signIn']);
+});
+
+test('a consent text that changed while it was read is shown again before linking', async () => {
+	const services = await openLinkSheet();
+	const { centre } = services;
+	await scanCodes(services, VALID_PAYLOAD);
+	centre.offer = { ...centre.offer, consentText: 'I agree to the new study.' };
+
+	await tapButton('Agree and link');
+	await tapButton('Try again');
+
+	expect(screen.getByText('I agree to the new study.')).toBeOnTheScreen();
+	expect(centre.calls).not.toContain('redeemLinkCode');
 });
 
 test('including earlier entries at consent makes them pending and sends none', async () => {

@@ -1,14 +1,16 @@
-import { LINK_CREDENTIAL, VALID_CODE } from '@/test/fakes/centre';
+import { CENTRE_OFFER, LINK_CREDENTIAL, VALID_CODE } from '@/test/fakes/centre';
 import { createDiary } from '@/test/support/diary';
 import { createLinkedDiary } from '@/test/support/linkedDiary';
 import { checkLinkCode, linkCentre } from '@/workflows/linkCentre';
 import { readCredential } from '@/workflows/linkCredential';
 
+const OFFER = { ...CENTRE_OFFER, credential: LINK_CREDENTIAL };
+
 test('linkCentre leaves an existing link and its credential alone', async () => {
 	const services = await createLinkedDiary();
-	const credential = { code: VALID_CODE, deviceSecret: 'b'.repeat(64) };
+	const offer = { ...OFFER, credential: { code: VALID_CODE, deviceSecret: 'b'.repeat(64) } };
 
-	await expect(linkCentre(services, { credential })).rejects.toMatchObject({
+	await expect(linkCentre(services, { offer })).rejects.toMatchObject({
 		code: 'already-linked',
 	});
 
@@ -19,7 +21,7 @@ test('linkCentre does not redeem the code if the credential cannot be stored', a
 	const services = await createDiary();
 	services.secureStore.setItem = () => Promise.reject(new Error('The keychain is locked'));
 
-	await expect(linkCentre(services, { credential: LINK_CREDENTIAL })).rejects.toThrow('keychain');
+	await expect(linkCentre(services, { offer: OFFER })).rejects.toThrow('keychain');
 
 	expect(services.centre.calls).toEqual(['signIn']);
 });
@@ -27,7 +29,7 @@ test('linkCentre does not redeem the code if the credential cannot be stored', a
 test('checkLinkCode reuses the credential after the link could not be saved', async () => {
 	const services = await createDiary();
 	services.databaseStore.shouldFail = (sql) => sql.includes('INTO settings');
-	await expect(linkCentre(services, { credential: LINK_CREDENTIAL })).rejects.toThrow('Injected');
+	await expect(linkCentre(services, { offer: OFFER })).rejects.toThrow('Injected');
 
 	const { credential } = await checkLinkCode(services, VALID_CODE);
 

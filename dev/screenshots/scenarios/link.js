@@ -23,7 +23,7 @@ function scanCode(centreFaults = {}, otherFaults = {}) {
 }
 
 async function typeCode(page, text) {
-	await tapButton(page, 'Type the code instead');
+	await tapButton(page, 'Type the code');
 	await typeText(page, 'Code from your centre', text);
 }
 

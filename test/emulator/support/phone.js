@@ -27,8 +27,8 @@ export function closePhones() {
 }
 
 export async function linkPhone(phone, code, { includeEarlierEntries = false } = {}) {
-	const { credential } = await checkLinkCode(phone, code);
-	return linkCentre(phone, { credential, includeEarlierEntries });
+	const offer = await checkLinkCode(phone, code);
+	return linkCentre(phone, { offer, includeEarlierEntries });
 }
 
 /** Returns `{ phone, centreId, code, patientRef }` for a linked phone whose `entries` are pending. */
