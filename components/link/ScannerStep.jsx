@@ -49,7 +49,6 @@ export function ScannerStep({ flow }) {
 				<ScanFrame size={previewHeight * FRAME_SIZE_RATIO} />
 			</View>
 			<View className="-mt-9 self-center rounded-full border-4 border-background bg-background">
-				{' '}
 				<Button
 					label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
 					icon={isTorchOn ? FlashlightOff : Flashlight}
