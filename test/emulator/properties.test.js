@@ -17,6 +17,8 @@ import { readDocuments } from './support/server';
 
 const SEED = 20270111;
 
+jest.setTimeout(180_000);
+
 afterEach(closePhones);
 
 function getExpectedDocument(entry) {
@@ -163,4 +165,4 @@ test('random edits, deletions, faults and syncs end with server and phone equal'
 		numRuns: 8,
 		endOnFailure: true,
 	});
-}, 180_000);
+});
