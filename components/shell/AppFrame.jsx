@@ -21,7 +21,12 @@ function ThemedFrame({ children }) {
 	return (
 		<NavigationThemeProvider value={getNavigationTheme(theme)}>
 			<StatusBar style={theme.isDark ? 'light' : 'dark'} />
-			<View aria-hidden={confirmation !== null} className="flex-1 bg-background">
+			{/* A collapsable view would re-parent the native stack whenever `aria-hidden` changes. */}
+			<View
+				collapsable={false}
+				aria-hidden={confirmation !== null}
+				className="flex-1 bg-background"
+			>
 				{children}
 			</View>
 			{confirmation && <ConfirmationDialog {...confirmation} />}

@@ -36,8 +36,9 @@ export function Input({ label, icon, trailing, isInvalid, multiline, className, 
 				// A multiline input grows instead, so that its sheet can keep the cursor in view.
 				scrollEnabled={!multiline}
 				className={mergeClasses(
-					'min-h-[50px] min-w-0 flex-1 px-3 py-3 font-normal text-base text-foreground outline-none',
-					multiline && 'min-h-20',
+					'min-h-[50px] min-w-0 flex-1 px-3 py-3 font-normal text-foreground outline-none',
+					// A line height misplaces the text of a single-line input on iOS.
+					multiline ? 'min-h-20 text-base' : 'text-[1.0625rem]',
 					className,
 				)}
 				{...props}

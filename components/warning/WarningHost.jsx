@@ -13,7 +13,7 @@ export function WarningHost({ children }) {
 	const isVisible = usePathname() !== CONTACT_PATH && warning !== null;
 	return (
 		<>
-			<View aria-hidden={isVisible} className="flex-1">
+			<View collapsable={false} aria-hidden={isVisible} className="flex-1">
 				{children}
 			</View>
 			{isVisible && (

@@ -72,7 +72,7 @@ test('edge case Keyboard: Back on a changed form asks, and Keep editing keeps th
 	await openForm('/wellbeing');
 	await typeText(TEXT_LABEL, text);
 
-	await tapButton('Close');
+	await pressSystemBack();
 	await tapButton('Keep editing');
 
 	expect(screen.getByLabelText(TEXT_LABEL).props.value).toBe(text);
