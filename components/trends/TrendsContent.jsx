@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 
 import { ENTRY_APPEARANCE } from '@/components/entries/entryAppearance';
 import { RowGroup, Section } from '@/components/ui/Card';
@@ -86,13 +86,23 @@ function MedicationList({ medications }) {
 	);
 }
 
+const Overview = memo(function Overview({ summary: { days, symptoms, medications } }) {
+	return (
+		<>
+			{symptoms.length > 0 && <GradeGrid days={days} symptoms={symptoms} />}
+			{medications.length > 0 && <MedicationList medications={medications} />}
+		</>
+	);
+});
+
 /** Memoised, because the screen renders again whenever it gains or loses focus. */
 export const TrendsContent = memo(function TrendsContent({ summary, scrollToTop }) {
+	// The overview starts below the first screenful, so the charts need not wait for its cells.
+	const deferredSummary = useDeferredValue(summary, null);
 	return (
 		<>
 			<Charts summary={summary} scrollToTop={scrollToTop} />
-			{summary.symptoms.length > 0 && <GradeGrid days={summary.days} symptoms={summary.symptoms} />}
-			{summary.medications.length > 0 && <MedicationList medications={summary.medications} />}
+			{deferredSummary && <Overview summary={deferredSummary} />}
 		</>
 	);
 });
