@@ -5,7 +5,7 @@ function qualifyPermissions(names) {
 	return names.map((name) => `android.permission.${name}`);
 }
 
-/** docs/data-formats.md gives the use of each. */
+/** RECEIVE_BOOT_COMPLETED lets reminders survive a restart; VIBRATE is for haptics. */
 const USED_PERMISSIONS = qualifyPermissions([
 	'ACCESS_NETWORK_STATE',
 	'CAMERA',

@@ -22,7 +22,7 @@ export function useDeleteAll() {
 		async onSuccess() {
 			// Resetting the settings would unmount the navigator; the refetch that follows replaces them.
 			await queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'settings' });
-			showToast('All data has been deleted from this phone');
+			showToast('All data deleted');
 		},
 		onError: () => showToast('Not everything could be deleted. Please try again.', 'error'),
 	});

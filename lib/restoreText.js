@@ -7,7 +7,7 @@ const MAX_QUOTED_LENGTH = 40;
 export function formatFileSize(byteCount) {
 	return byteCount < 1_000_000
 		? `${formatInteger(Math.ceil(byteCount / 1000))} KB`
-		: `${formatInteger(Math.ceil(byteCount / 100_000) / 10)} MB`;
+		: `${Math.ceil(byteCount / 100_000) / 10} MB`;
 }
 
 function quoteValue(value) {

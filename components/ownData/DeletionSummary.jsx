@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Hospital from 'lucide-react-native/icons/hospital';
+import Unlink from 'lucide-react-native/icons/link-2-off';
 import Phone from 'lucide-react-native/icons/phone';
 import Share from 'lucide-react-native/icons/share';
-import Unlink from 'lucide-react-native/icons/link-2-off';
 
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';

@@ -1,10 +1,13 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Clock from 'lucide-react-native/icons/clock';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup, Section } from '@/components/ui/Card';
+import { StatusChip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { Page, ScreenHeader } from '@/components/ui/Screen';
 import { QueryContent, Skeleton } from '@/components/ui/States';
@@ -24,7 +27,10 @@ export function ExportIntroduction({ onExport }) {
 				Your diary lives only on this phone, and phone backups cannot bring it back. An export is
 				one file that you can restore on a new phone.
 			</Text>
-			<Section title="In the file" footnote={lastExportText}>
+			<View className="flex-row">
+				<StatusChip icon={Clock} tone="note" label={lastExportText} />
+			</View>
+			<Section title="In the file">
 				<QueryContent query={entryCountQuery} skeleton={<Skeleton rowCount={1} />}>
 					{(entryCount) => (
 						<RowGroup>

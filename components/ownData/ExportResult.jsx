@@ -26,7 +26,7 @@ function getRefusalOutcome(refusalCode) {
 	return {
 		icon: TriangleAlert,
 		tone: 'complaint',
-		title: 'Linden could not restore this file',
+		title: 'This export cannot be restored',
 		message: `${REFUSAL_CAUSES[refusalCode]} The file holds your whole diary and can be read on a computer, but do not rely on it for a new phone.`,
 	};
 }

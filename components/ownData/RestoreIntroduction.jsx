@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 export function RestoreIntroduction({ backLabel, footer }) {
 	return (
 		<Page backLabel={backLabel} footer={footer}>
-			<ScreenHeader title="Restore from an export" />
+			<ScreenHeader title="Restore my diary" />
 			<Text color="mutedForeground">
 				Bring back your diary from a file that Linden exported, on this phone or another one.
 			</Text>
@@ -28,11 +28,7 @@ export function RestoreIntroduction({ backLabel, footer }) {
 						title="See what is in it"
 						subtitle="Nothing changes until you confirm."
 					/>
-					<Row
-						icon={ShieldCheck}
-						title="Restore"
-						subtitle="Nothing is deleted, and no entry is added twice."
-					/>
+					<Row icon={ShieldCheck} title="Restore" subtitle="Nothing is deleted or added twice." />
 				</RowGroup>
 			</Section>
 		</Page>

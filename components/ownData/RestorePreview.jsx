@@ -17,7 +17,7 @@ function getFootnote({ isRecovery, isLinked }) {
 	}
 	return isLinked
 		? 'Nothing is deleted. Added entries stay on this phone; you can include them on the Sync screen.'
-		: 'Nothing is deleted, and newer changes on this phone are kept.';
+		: 'Nothing is deleted, and your newer changes are kept.';
 }
 
 export function RestorePreview({ restore, isLinked, backLabel, cancelButton, onDone }) {

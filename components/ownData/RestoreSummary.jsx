@@ -18,7 +18,7 @@ const ENTRY_ROWS = [
 		icon: Undo,
 		tone: 'complaint',
 		titles: ['to bring back', 'brought back'],
-		subtitle: 'Deleted here, but your centre had not been told yet. It will not be told now.',
+		subtitle: 'Deleted on this phone. That deletion will no longer be sent to your centre.',
 	},
 	{
 		action: 'replaced',

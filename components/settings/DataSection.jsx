@@ -13,7 +13,7 @@ export function DataSection() {
 	return (
 		<Section
 			title="Your data"
-			footnote="Your diary is encrypted and lives only on this phone. A phone backup cannot bring it back, so export it now and then."
+			footnote="Your diary is encrypted and lives only on this phone. A phone backup cannot bring it back, but an export can."
 		>
 			<RowGroup>
 				<Row

@@ -102,7 +102,7 @@ const exportScenarios = [
 		...EXPORT_PAGE,
 		diary: { entries: [{ entryType: 'wellbeing', score: 11, recordedAt: 1 }] },
 		act: tapExport,
-		expectedText: 'Linden could not restore this file',
+		expectedText: 'This export cannot be restored',
 	},
 ];
 
