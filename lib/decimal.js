@@ -36,5 +36,5 @@ export function getDecimalError(text, example) {
 	const pointText = normalizeDecimalText(text);
 	const wholeReading = pointText.replace('.', '');
 	const decimalReading = formatDecimalInput(Number(pointText));
-	return `“${text.trim()}” can be read in two ways. Type ${wholeReading} or ${decimalReading}.`;
+	return `“${text.trim()}” can be read in two ways. Type “${wholeReading}” or “${decimalReading}”, whichever you mean.`;
 }

@@ -85,7 +85,7 @@ export function CheckInForm({ recentComplaints, yesterdayTime }) {
 		<FormSheet
 			form={form}
 			title={isPicking ? 'Another complaint' : 'Check-in'}
-			saveLabel="Save check-in"
+			submitLabel="Save check-in"
 			onSave={({ drafts }) => saveMutation.mutateAsync(drafts)}
 			isPicking={isPicking}
 			onBack={isPicking ? () => setIsPicking(false) : undefined}

@@ -19,7 +19,7 @@ const SAVE_ERROR = 'This could not be saved. What you entered is still here.';
 export function FormSheet({
 	form,
 	onSave,
-	saveLabel = 'Save',
+	submitLabel = 'Save',
 	deletion,
 	notes,
 	isPicking = false,
@@ -61,7 +61,11 @@ export function FormSheet({
 	const footer = (
 		<>
 			<FieldError message={saveError} />
-			<Button label={saveError ? 'Retry' : saveLabel} isBusy={isSubmitting} onPress={submitForm} />
+			<Button
+				label={saveError ? 'Retry' : submitLabel}
+				isBusy={isSubmitting}
+				onPress={submitForm}
+			/>
 		</>
 	);
 

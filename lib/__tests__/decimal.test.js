@@ -25,7 +25,9 @@ test.each(['', ' ', '.', 'ten', '38 4', '1.2.3', '1e3', '0x10', '-5', '1,000', '
 );
 
 test('getDecimalError names both readings of ambiguous text', () => {
-	expect(getDecimalError('1,000', '10')).toBe('“1,000” can be read in two ways. Type 1000 or 1.');
+	expect(getDecimalError('1,000', '10')).toBe(
+		'“1,000” can be read in two ways. Type “1000” or “1”, whichever you mean.',
+	);
 });
 
 test('parseDecimal reads back every value that formatDecimalInput writes', () => {

@@ -32,7 +32,10 @@ test.each([
 	[{ name: '  ' }, 'Type the name of the medicine.'],
 	[{ name: 'a'.repeat(201) }, 'This has 201 characters. Shorten it to 200 or fewer.'],
 	[{ unit: 'a'.repeat(33) }, 'This has 33 characters. Shorten it to 32 or fewer.'],
-	[{ doseText: '1,000' }, '“1,000” can be read in two ways. Type 1000 or 1.'],
+	[
+		{ doseText: '1,000' },
+		'“1,000” can be read in two ways. Type “1000” or “1”, whichever you mean.',
+	],
 	[{ doseText: '0' }, 'Type a dose above 0, or leave it empty.'],
 	[{ doseText: '100000001' }, 'Type a dose of at most 100,000,000.'],
 	[{ doseText: '-5' }, 'Type only a number, with at most one point or comma, for example 2.5.'],
