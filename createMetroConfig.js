@@ -4,7 +4,12 @@ const { withNativeWind } = require('nativewind/metro');
 
 /** Returns the Metro configuration of the Expo project in `projectRoot`. */
 module.exports = function createMetroConfig(projectRoot) {
-	return withNativeWind(getDefaultConfig(projectRoot), {
+	const config = getDefaultConfig(projectRoot);
+	// A module is evaluated at its first use instead of at launch.
+	config.transformer.getTransformOptions = async () => ({
+		transform: { experimentalImportSupport: true, inlineRequires: true },
+	});
+	return withNativeWind(config, {
 		input: path.join(__dirname, 'global.css'),
 		configPath: path.join(__dirname, 'tailwind.config.js'),
 		inlineRem: 16,
