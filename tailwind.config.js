@@ -32,13 +32,6 @@ module.exports = {
 	theme: {
 		colors: { ...colors, transparent: 'transparent' },
 		spacing,
-		fontFamily: {
-			normal: ['Figtree_400Regular'],
-			medium: ['Figtree_500Medium'],
-			semibold: ['Figtree_600SemiBold'],
-			bold: ['Figtree_700Bold'],
-			serif: ['Fraunces_600SemiBold'],
-		},
 		fontSize: {
 			xs: createFontSize(13, 17),
 			sm: createFontSize(15, 20),
@@ -55,6 +48,16 @@ module.exports = {
 			'2xl': '18px',
 			'3xl': '26px',
 			full: '9999px',
+		},
+		// Under `extend`, or NativeWind's native preset would replace `serif` with a system font.
+		extend: {
+			fontFamily: {
+				normal: ['Figtree_400Regular'],
+				medium: ['Figtree_500Medium'],
+				semibold: ['Figtree_600SemiBold'],
+				bold: ['Figtree_700Bold'],
+				serif: ['Fraunces_600SemiBold'],
+			},
 		},
 	},
 };

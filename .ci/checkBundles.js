@@ -15,6 +15,8 @@ const REQUIRED_STRINGS = ['--color-primarySoft', '#1B6650'];
 const FORBIDDEN_STRINGS = [
 	'linden-dev.db',
 	'demo-linden',
+	'demo-api-key',
+	'127.0.0.1',
 	'EXPO_PUBLIC_SAMPLE_DIARY',
 	'Chemo hotline',
 	'Riverside',

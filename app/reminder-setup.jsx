@@ -7,11 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
 import { Page } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useSettings } from '@/context/SettingsContext';
 import { useSwitchReminder } from '@/hooks/useReminder';
 import { useChangeSettings } from '@/hooks/useStoredSettings';
 
 export default function ReminderSetupScreen() {
-	const [isOn, setIsOn] = useState(true);
+	const { profile, lastExportAt } = useSettings();
+	// Before onboarding, only a restore sets `lastExportAt`; it also brings the patient's choice.
+	const [isOn, setIsOn] = useState(lastExportAt === null || profile.reminderOn);
 	const reminderSwitch = useSwitchReminder();
 	const changeSettings = useChangeSettings();
 

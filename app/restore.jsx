@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { RestoreFlow } from '@/components/ownData/RestoreFlow';
 import { useSettings } from '@/context/SettingsContext';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useNavigationLock } from '@/hooks/useNavigationLock';
 import { useRestore } from '@/hooks/useRestore';
-import { useGoBack } from '@/hooks/useSheetExit';
 
 export default function RestoreScreen() {
 	const { isOnboarded, centreLink } = useSettings();

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/Button';
 import { SearchInput } from '@/components/ui/Input';
 import { ScreenFrame, ScreenScrollView } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
-import { useGoBack } from '@/hooks/useSheetExit';
+import { useGoBack } from '@/hooks/useGoBack';
 import { MAX_QUERY_LENGTH } from '@/lib/diarySearch';
 
 const INTRODUCTION = {

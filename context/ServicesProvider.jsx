@@ -12,8 +12,14 @@ function createQueryClient() {
 			// A paused mutation would resume by itself when the network returns; sync must not.
 			mutations: { networkMode: 'always', gcTime: 0 },
 		},
-		// Every mutation refreshes all mounted queries before it settles, so no list goes stale.
-		mutationCache: new MutationCache({ onSettled: () => queryClient.invalidateQueries() }),
+		// Every mutation refreshes the mounted queries, so no list goes stale. It settles only after
+		// that, unless it sets `meta.settlesAtOnce`.
+		mutationCache: new MutationCache({
+			onSettled(_data, _error, _variables, _context, mutation) {
+				const refresh = queryClient.invalidateQueries();
+				return mutation.meta?.settlesAtOnce ? undefined : refresh;
+			},
+		}),
 	});
 	return queryClient;
 }

@@ -54,6 +54,13 @@ export async function countLocalEntries(connection) {
 	return entryCount;
 }
 
+export async function hasLocalEntries(connection) {
+	const row = await connection.getFirstAsync(
+		"SELECT 1 FROM entries WHERE sync_state = 'local' LIMIT 1",
+	);
+	return row !== null;
+}
+
 /** Fixes what a sync may send, and returns its size. A later save or deletion is not queued. */
 export async function queueOutbox(connection, { deletionsOnly }) {
 	await connection.runAsync("UPDATE entries SET is_queued = ? WHERE sync_state = 'pending'", [

@@ -33,10 +33,3 @@ export async function readStoredVersions(connection, ids) {
 	);
 	return new Map(rows.map((row) => [row.id, row]));
 }
-
-export async function removeTombstones(connection, ids) {
-	await connection.runAsync(
-		'DELETE FROM deletions WHERE entry_id IN (SELECT value FROM json_each(?))',
-		[JSON.stringify(ids)],
-	);
-}

@@ -7,5 +7,5 @@ module.exports = {
 	...sharedConfig,
 	platforms: ['ios', 'android', 'web'],
 	icon: '../assets/icon.png',
-	web: { output: 'single', lang: 'en-GB', favicon: '../assets/icon.png' },
+	web: { output: 'single', lang: 'en-GB' },
 };

@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 
 import { createDatabase } from '@/db/database';
 
-import { createBrowserServices } from './browser/createBrowserServices';
 import { createEmulatorCentre } from './emulators/centre';
 import { LOOPBACK_HOST } from './emulators/config';
 import { plainDatabaseStore } from './plainDatabaseStore';
@@ -15,11 +14,11 @@ function getEmulatorHost() {
 		: LOOPBACK_HOST;
 }
 
+/** Each branch requires its own modules, which use globals that the other platform lacks. */
 export function createDevServices() {
 	if (Platform.OS === 'web') {
-		return createBrowserServices();
+		return require('./browser/createBrowserServices').createBrowserServices();
 	}
-	// Required here, since the device adapters evaluate native modules that a browser lacks.
 	const { createDeviceServices } = require('@/services/createDeviceServices');
 	return {
 		...createDeviceServices(),

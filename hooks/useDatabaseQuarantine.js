@@ -1,4 +1,4 @@
-import { useChangeErrorToast } from './useStoredSettings';
+import { useChangeErrorToast } from './useChangeErrorToast';
 import { useWorkflowMutation } from './useWorkflow';
 
 /** Sets an unreadable database aside, so that the next query starts an empty diary. */

@@ -1,11 +1,11 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { resolveSelectedDay } from '@/lib/calendar';
 import { loadDiaryDay, loadMonthSummaries, searchDiary } from '@/workflows/loadDiary';
 
-import { useWorkflowQuery } from './useWorkflow';
+import { useFocusedQuery, useWorkflowQuery } from './useWorkflow';
 
 /**
  * Returns `[selectedDay, selectDay]`. The route parameter `day` is the only state, so a link to
@@ -23,15 +23,16 @@ export function useSelectedDay(today) {
 		previousToday.current = today;
 	}, [navigation, requestedDay, today]);
 
-	return [resolveSelectedDay(requestedDay, today), (day) => navigation.setParams({ day })];
+	const selectDay = useCallback((day) => navigation.setParams({ day }), [navigation]);
+	return [resolveSelectedDay(requestedDay, today), selectDay];
 }
 
 export function useMonthSummariesQuery(month) {
-	return useWorkflowQuery('monthSummaries', loadMonthSummaries, { parameters: month });
+	return useFocusedQuery('monthSummaries', loadMonthSummaries, { parameters: month });
 }
 
 export function useDiaryDayQuery(day) {
-	return useWorkflowQuery('diaryDay', loadDiaryDay, { parameters: day });
+	return useFocusedQuery('diaryDay', loadDiaryDay, { parameters: day });
 }
 
 /** The previous result stays until the next has loaded, so the list does not flash at each key. */

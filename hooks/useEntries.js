@@ -7,7 +7,7 @@ import { loadEntry, loadRecentComplaints } from '@/workflows/loadEntries';
 import { loadToday } from '@/workflows/loadToday';
 import { saveEntries } from '@/workflows/saveEntries';
 
-import { useWorkflowMutation, useWorkflowQuery } from './useWorkflow';
+import { useFocusedQuery, useWorkflowMutation, useWorkflowQuery } from './useWorkflow';
 
 export function useTodayQuery() {
 	return useWorkflowQuery('today', loadToday);
@@ -24,7 +24,7 @@ export function useCheckInQuery() {
 }
 
 export function useRecentComplaintsQuery() {
-	return useWorkflowQuery('recentComplaints', loadRecentComplaints);
+	return useFocusedQuery('recentComplaints', loadRecentComplaints);
 }
 
 /** Saves drafts, then confirms or warns. A severe complaint warns even if the save fails. */
@@ -38,6 +38,7 @@ export function useSaveEntries() {
 	}
 
 	return useWorkflowMutation(saveEntries, {
+		meta: { settlesAtOnce: true },
 		onSuccess({ warningEntries }) {
 			if (warningEntries.length > 0) {
 				raiseWarning(warningEntries, true);

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
 import { useSettings } from '@/context/SettingsContext';
@@ -6,6 +6,7 @@ import { parseQrPayload, parseTypedCode } from '@/lib/linkCode';
 import { checkLinkCode, linkCentre } from '@/workflows/linkCentre';
 
 import { useCameraPermission } from './useCameraPermission';
+import { useTapLock } from './useTapLock';
 import { useWorkflowMutation } from './useWorkflow';
 
 const STEPS_BY_PERMISSION = {
@@ -27,9 +28,8 @@ export function useLinkFlow() {
 	const [isCameraBroken, setIsCameraBroken] = useState(false);
 	const [includeEarlierEntries, setIncludeEarlierEntries] = useState(false);
 
-	// A ref, because a second scan or tap can arrive before `isPending` has rendered.
-	const isBusy = useRef(false);
-	const onSettled = () => (isBusy.current = false);
+	const tapLock = useTapLock();
+	const onSettled = tapLock.release;
 	const check = useWorkflowMutation(checkLinkCode, { onSettled });
 	const link = useWorkflowMutation(linkCentre, {
 		onSettled,
@@ -37,8 +37,7 @@ export function useLinkFlow() {
 	});
 
 	function startOnce(mutation, variables) {
-		if (!isBusy.current) {
-			isBusy.current = true;
+		if (tapLock.acquire()) {
 			mutation.mutate(variables);
 		}
 	}

@@ -6,9 +6,9 @@ import { useServices } from '@/context/ServicesProvider';
 import { useSettings } from '@/context/SettingsContext';
 import { applyReminderPlan, loadReminderPlan, switchReminder } from '@/workflows/reminders';
 
+import { useChangeErrorToast } from './useChangeErrorToast';
 import { useCurrentDay } from './useCurrentDay';
 import { useResumeCount } from './useResumeCount';
-import { useChangeErrorToast } from './useStoredSettings';
 import { useWorkflowMutation, useWorkflowQuery } from './useWorkflow';
 
 function useNotificationPermission() {

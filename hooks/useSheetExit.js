@@ -1,15 +1,11 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOverlayActions } from '@/context/OverlayProvider';
 
-/** Returns `goBack()`, which opens Today if a link opened this route with nothing below it. */
-export function useGoBack() {
-	const navigation = useNavigation();
-	return () => (navigation.canGoBack() ? navigation.goBack() : router.replace('/'));
-}
+import { useGoBack } from './useGoBack';
 
 /**
  * Intercepts the close button and Android back: calls `onBack` if given, or else asks before

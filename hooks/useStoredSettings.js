@@ -1,6 +1,6 @@
-import { useOverlayActions } from '@/context/OverlayProvider';
 import { loadSettings, updateSettings } from '@/workflows/settings';
 
+import { useChangeErrorToast } from './useChangeErrorToast';
 import { useWorkflowMutation, useWorkflowQuery } from './useWorkflow';
 
 /** For the root of the app. Routes call `useSettings`. */
@@ -16,12 +16,6 @@ export function useCachedSettings() {
 /** For forms, which show a failure themselves. The variables are those of `updateSettings`. */
 export function useSettingsMutation() {
 	return useWorkflowMutation(updateSettings);
-}
-
-/** Returns the `onError` of a mutation that has no form to show its failure in. */
-export function useChangeErrorToast() {
-	const { showToast } = useOverlayActions();
-	return () => showToast('That change could not be saved. Please try again.', 'error');
 }
 
 /** Returns `changeSettings(changes)` for controls that save at once. */

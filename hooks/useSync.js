@@ -14,7 +14,7 @@ import {
 } from '@/workflows/syncStatus';
 import { unlinkCentre } from '@/workflows/unlinkCentre';
 
-import { useChangeErrorToast } from './useStoredSettings';
+import { useChangeErrorToast } from './useChangeErrorToast';
 import { useWorkflowMutation, useWorkflowQuery } from './useWorkflow';
 
 /** The query cache holds the latest tap's activity, so that every screen sees the same sync. */

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { useServices } from '@/context/ServicesProvider';
 
@@ -13,6 +14,15 @@ export function useWorkflowQuery(name, workflow, { parameters, ...queryOptions }
 		queryFn: () => workflow(services, parameters),
 		...queryOptions,
 	});
+}
+
+/**
+ * For tabs, which stay mounted: it reads only while the calling screen is focused. A mutation
+ * merely marks the query of a hidden screen as stale, and it refetches on focus. Unlike
+ * `subscribed`, `enabled` keeps the result of an unchanged diary under `gcTime: 0`.
+ */
+export function useFocusedQuery(name, workflow, options) {
+	return useWorkflowQuery(name, workflow, { ...options, enabled: useIsFocused() });
 }
 
 /** Writes through `workflow(services, variables)`. */

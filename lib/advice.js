@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 
 import { filterEntries, getEntryTime } from './entries';
-import { getSymptom } from './symptoms';
+import { normalizeSearchText } from './searchText';
+import { getSymptom, OTHER_SYMPTOM_CODE } from './symptoms';
 import { FEVER_TEMPERATURE_C, isWarningEntry } from './warning';
 
 /** How far back `getAdvice` reads: 24 hours of reasons, and the week before each. */
@@ -17,18 +18,23 @@ export function isBorderlineTemperature(temperatureC) {
 	return isRaised || temperatureC < LOW_TEMPERATURE_C;
 }
 
+/** Two complaints with the same key are about the same thing. Other complaints differ by text. */
+function getSymptomKey({ symptomCode, text = '' }) {
+	return symptomCode === OTHER_SYMPTOM_CODE ? `other:${normalizeSearchText(text)}` : symptomCode;
+}
+
 function findModerateComplaints(complaints) {
 	const moderateComplaints = complaints.filter(({ grade }) => grade === 2);
-	const symptomCodes = new Set(moderateComplaints.map(({ symptomCode }) => symptomCode));
-	return symptomCodes.size >= 2 ? moderateComplaints : [];
+	return new Set(moderateComplaints.map(getSymptomKey)).size >= 2 ? moderateComplaints : [];
 }
 
 function getPreviousGrade(complaint, history) {
+	const symptomKey = getSymptomKey(complaint);
 	const previousComplaint = history.find(
-		({ symptomCode, recordedAt }) =>
-			symptomCode === complaint.symptomCode &&
-			recordedAt < complaint.recordedAt &&
-			recordedAt >= complaint.recordedAt - millisecondsInWeek,
+		(earlier) =>
+			earlier.recordedAt < complaint.recordedAt &&
+			earlier.recordedAt >= complaint.recordedAt - millisecondsInWeek &&
+			getSymptomKey(earlier) === symptomKey,
 	);
 	return previousComplaint?.grade ?? 0;
 }

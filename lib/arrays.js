@@ -16,3 +16,17 @@ export function getUniqueBy(items, getKey) {
 	}
 	return [...itemsByKey.values()];
 }
+
+/** Returns a `Map` from each distinct `getKey(item)` to its items. Node 20 has no `Map.groupBy`. */
+export function groupItemsBy(items, getKey) {
+	const groups = new Map();
+	for (const item of items) {
+		const key = getKey(item);
+		if (groups.has(key)) {
+			groups.get(key).push(item);
+		} else {
+			groups.set(key, [item]);
+		}
+	}
+	return groups;
+}

@@ -3,7 +3,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 
 import { getDay, listRecentDays, parseDay, shiftDay } from './days';
-import { formatCount, formatLongDate } from './format';
+import { formatEntryCount, formatLongDate } from './format';
 import { MAX_BACKDATE_DAYS } from './limits';
 
 // A month is written 'yyyy-MM'.
@@ -46,10 +46,7 @@ export function describeCalendarDay({ day, today, isSelected, summary }) {
 	return [
 		day === today && 'Today',
 		formatLongDate(parseDay(day), parseDay(today)),
-		hasCount &&
-			(summary.entryCount === 0
-				? 'no entries'
-				: formatCount(summary.entryCount, 'entry', 'entries')),
+		hasCount && (summary.entryCount === 0 ? 'no entries' : formatEntryCount(summary.entryCount)),
 		summary?.hasWarning && 'warning',
 		isSelected && 'selected',
 	]

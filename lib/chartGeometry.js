@@ -107,3 +107,12 @@ export function layOutDayTicks(plot, labelWidth) {
 	}
 	return layOutLabels(plot, days.slice(-1), labelWidth);
 }
+
+export function buildGridPath(plot, tickValues) {
+	return tickValues.map((value) => `M${plot.left} ${plot.getY(value)}H${plot.right}`).join('');
+}
+
+/** Returns a vertical line for each of `days`, from `top` to the bottom of the plot. */
+export function buildDayLinePath(plot, days, top) {
+	return days.map((day) => `M${plot.getX(day)} ${top}V${plot.bottom}`).join('');
+}

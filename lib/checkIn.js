@@ -1,5 +1,4 @@
-import { startOfDay } from 'date-fns/startOfDay';
-import { subMinutes } from 'date-fns/subMinutes';
+import { getDay, getLastMinute, shiftDay } from './days';
 
 const DEFAULT_SYMPTOM_CODES = ['nausea', 'fatigue', 'pain'];
 
@@ -17,5 +16,5 @@ export function getOfferedYesterdayTime({ now, isYesterdayRecorded }) {
 	if (now.getHours() >= NIGHT_END_HOUR || isYesterdayRecorded) {
 		return null;
 	}
-	return subMinutes(startOfDay(now), 1).getTime();
+	return getLastMinute(shiftDay(getDay(now), -1));
 }

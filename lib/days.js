@@ -54,3 +54,8 @@ export function setClockTime(date, clockTime) {
 	const [hours, minutes] = clockTime.split(':').map(Number);
 	return set(date, { hours, minutes, seconds: 0, milliseconds: 0 });
 }
+
+/** Returns 23:59 of `day` in epoch milliseconds. */
+export function getLastMinute(day) {
+	return setClockTime(parseDay(day), '23:59').getTime();
+}

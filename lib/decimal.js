@@ -11,7 +11,7 @@ function normalizeDecimalText(text) {
 }
 
 /** Whether the separator in `text` could be a decimal mark or a thousands separator ("1,000"). */
-export function isAmbiguousDecimal(text) {
+function isAmbiguousDecimal(text) {
 	return AMBIGUOUS_PATTERN.test(normalizeDecimalText(text));
 }
 

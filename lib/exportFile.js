@@ -1,5 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import { getDay } from './days';
 import { TIME_FIELDS } from './entries';
 import { getSymptom } from './symptoms';
@@ -9,8 +7,6 @@ import { getSymptom } from './symptoms';
 export const EXPORT_FORMAT = 'linden-diary';
 export const EXPORT_VERSION = 1;
 export const MAX_EXPORT_BYTE_COUNT = 50_000_000;
-
-const EXPORT_SUGGESTION_DELAY_MS = 30 * millisecondsInDay;
 
 export function getExportFileName(now) {
 	return `linden-diary-${getDay(now)}.json`;
@@ -53,10 +49,4 @@ export function formatExportFile({ profile, entryBlocks, now }) {
 	};
 	const openHeader = formatJson(header, '\t').slice(0, -'\n}'.length);
 	return `${openHeader},\n\t"entries": [${entryBlocks.join(',')}\n\t]\n}\n`;
-}
-
-/** Counts from the last export or, if there was none, from the start of the diary. */
-export function isExportSuggestionDue({ profile, lastExportAt, isExportSuggestionDismissed }, now) {
-	const elapsedMs = now - (lastExportAt ?? profile.createdAt);
-	return !isExportSuggestionDismissed && elapsedMs >= EXPORT_SUGGESTION_DELAY_MS;
 }

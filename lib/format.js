@@ -48,3 +48,14 @@ export function formatList(items) {
 export function capitalizeText(text) {
 	return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "12 KB", "24.3 MB". It rounds up, so a file over the limit never reads as within it. */
+export function formatFileSize(byteCount) {
+	return byteCount < 1_000_000
+		? `${formatInteger(Math.ceil(byteCount / 1000))} KB`
+		: `${Math.ceil(byteCount / 100_000) / 10} MB`;
+}
+
+export function formatEntryCount(count) {
+	return formatCount(count, 'entry', 'entries');
+}

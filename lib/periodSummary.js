@@ -1,7 +1,7 @@
+import { groupItemsBy } from './arrays';
 import { getDay, listRecentDays } from './days';
 import { filterEntries, getEntryTime } from './entries';
 import { capitalizeText } from './format';
-import { groupItemsBy } from './grouping';
 import { GRADE_LABELS } from './labels';
 import { normalizeSearchText } from './searchText';
 import { getSymptom } from './symptoms';

@@ -25,18 +25,27 @@ export function getDefaultEmergencyNumber(regionCode) {
 	return match?.[0] ?? FALLBACK_EMERGENCY_NUMBER;
 }
 
-/** Removes spacing, punctuation, invisible format marks and the "(0)" of "+44 (0)20 …". */
+/** The "(0)" of "+44 (0)20 …", which is not dialled after a country code. */
+const TRUNK_PREFIX_PATTERN = /((?:\+\s*|^\(?00)\d+[\s).-]*)\(0\)/;
+
+/** The slash of "020 7946 0000/0001". One after fewer than 9 digits follows an area code. */
+const ALTERNATIVE_NUMBER_PATTERN = /^((?:\D*\d){9,}\s*)\//;
+
+const FORMATTING_PATTERN = /[\s()./\-\u2010-\u2015\u200E\u200F\u202A-\u202E]/g;
+
+/** Returns `phone` without formatting. A comma remains before an alternative number. */
 function removeFormatting(phone) {
 	return phone
-		.replace(/(\+\s*\d+\s*)\(0\)/, '$1')
-		.replace(/[\s()./\-\u2010-\u2015\u200E\u200F\u202A-\u202E]/g, '');
+		.replace(TRUNK_PREFIX_PATTERN, '$1')
+		.replace(ALTERNATIVE_NUMBER_PATTERN, '$1,')
+		.replace(FORMATTING_PATTERN, '');
 }
 
 export function isDiallable(phone) {
 	return /^\+?\d{2,17}$/.test(removeFormatting(phone));
 }
 
-/** Returns a `tel:` URL of the leading number in `phone`; an extension after it is left out. */
+/** Returns a `tel:` URL of the leading number in `phone`; an extension or alternative is left out. */
 export function getDialUrl(phone) {
 	return `tel:${removeFormatting(phone).match(/\+?\d+/)?.[0] ?? ''}`;
 }

@@ -9,14 +9,22 @@ function splitMeaningfulWords(text) {
 	return meaningfulWords.length > 0 ? meaningfulWords : words;
 }
 
-/** Returns a rank from 0 (best), or -1 for no match. */
+/** Returns the length of the longest phrase that the query contains, as "bad chest pains" does "chest pain". */
+function getContainedLength(phrases, queryWords) {
+	const containedPhrases = phrases.filter((words) => matchesWordPrefixes(queryWords, words));
+	return Math.max(0, ...containedPhrases.map((words) => words.join(' ').length));
+}
+
+/** Returns `rank`, from 0 (best) or -1 for no match, and `containedLength` to break ties. */
 function rankMatch(phrases, queryWords) {
-	return [
+	const containedLength = getContainedLength(phrases, queryWords);
+	const rank = [
 		phrases.some((words) => words.join(' ') === queryWords.join(' ')),
 		matchesWordPrefixes(phrases[0], queryWords),
 		phrases.some((words) => matchesWordPrefixes(words, queryWords)),
-		matchesWordPrefixes(phrases.flat(), queryWords),
+		containedLength > 0 || matchesWordPrefixes(phrases.flat(), queryWords),
 	].indexOf(true);
+	return { rank, containedLength };
 }
 
 /**
@@ -29,9 +37,12 @@ export function createPhraseSearch(items, listPhrases) {
 		index ??= items.map((item) => ({ item, phrases: listPhrases(item).map(splitMeaningfulWords) }));
 		const queryWords = splitMeaningfulWords(query);
 		return index
-			.map(({ item, phrases }) => ({ item, rank: rankMatch(phrases, queryWords) }))
+			.map(({ item, phrases }) => ({ item, ...rankMatch(phrases, queryWords) }))
 			.filter(({ rank }) => rank >= 0)
-			.sort((first, second) => first.rank - second.rank)
+			.sort(
+				(first, second) =>
+					first.rank - second.rank || second.containedLength - first.containedLength,
+			)
 			.map(({ item }) => item);
 	};
 }

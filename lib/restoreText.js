@@ -1,14 +1,7 @@
 import { MAX_EXPORT_BYTE_COUNT } from './exportFile';
-import { formatInteger } from './format';
+import { formatFileSize, formatInteger } from './format';
 
 const MAX_QUOTED_LENGTH = 40;
-
-/** "12 KB", "24.3 MB". It rounds up, so a file over the limit never reads as within it. */
-export function formatFileSize(byteCount) {
-	return byteCount < 1_000_000
-		? `${formatInteger(Math.ceil(byteCount / 1000))} KB`
-		: `${Math.ceil(byteCount / 100_000) / 10} MB`;
-}
 
 function quoteValue(value) {
 	const text = typeof value === 'object' ? JSON.stringify(value) : String(value);

@@ -9,7 +9,7 @@
 
 const ERRORS_WITHOUT_LINK_CHECK = ['offline', 'unavailable', 'sign-in-failed', 'interrupted'];
 
-/** Returns the spec's `result`: 'ok', 'partial' or 'failed'. */
+/** Returns a run's `result`: 'ok', 'partial' or 'failed'. */
 export function getSyncResult({ sent, error }) {
 	if (error === null) {
 		return 'ok';

@@ -1,4 +1,4 @@
-import { formatCount, formatInteger, formatList } from './format';
+import { formatCount, formatEntryCount, formatInteger, formatList } from './format';
 
 const RETRY_ADVICE = 'What was not sent is still on this phone. You can try again.';
 
@@ -59,14 +59,14 @@ export function getRunDetail({ sent, error }, centreName) {
 	}
 	return sent === 0
 		? 'Your centre’s contact details are up to date. Call them if you feel unwell.'
-		: `${centreName} has your entries. They may not be read straight away, so call if you feel unwell.`;
+		: `${centreName} has the entries you just sent. They may not be read straight away, so call if you feel unwell.`;
 }
 
 /** "3 entries and 1 deletion" */
 export function formatOutbox({ entryCount, deletionCount }) {
 	return formatList(
 		[
-			entryCount > 0 && formatCount(entryCount, 'entry', 'entries'),
+			entryCount > 0 && formatEntryCount(entryCount),
 			deletionCount > 0 && formatCount(deletionCount, 'deletion'),
 		].filter(Boolean),
 	);

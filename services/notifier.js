@@ -4,6 +4,8 @@ import pLimit from 'p-limit';
 import { getDay } from '@/lib/days';
 import { getReminderDates } from '@/lib/reminders';
 
+import { getPermissionState } from './permissions';
+
 const CHANNEL_ID = 'evening-reminder';
 
 /** It shows on the lock screen, so it names no illness or symptom. */
@@ -15,13 +17,6 @@ const REMINDER_CONTENT = {
 
 function getReminderIdentifier(date) {
 	return `reminder-${getDay(date)}`;
-}
-
-function getPermissionState({ granted, canAskAgain }) {
-	if (granted) {
-		return 'granted';
-	}
-	return canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** Android 13 shows the permission prompt only once a channel exists. iOS ignores the call. */

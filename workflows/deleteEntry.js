@@ -1,4 +1,4 @@
-import { writeDeletion } from '@/db/deletions';
+import { writeTombstone } from '@/db/tombstones';
 import { readEntriesByIds, removeEntry } from '@/db/entries';
 import { readSettings } from '@/db/settings';
 import { getNextUpdatedAt } from '@/lib/entries';
@@ -10,7 +10,7 @@ export function deleteEntry({ database, clock }, id) {
 		const { centreLink } = await readSettings(connection);
 		await removeEntry(connection, id);
 		if (entry && centreLink) {
-			await writeDeletion(connection, {
+			await writeTombstone(connection, {
 				entryId: id,
 				entryType: entry.entryType,
 				deletedAt: getNextUpdatedAt(entry.updatedAt, clock.getNow()),

@@ -1,6 +1,7 @@
 import { hasEntries, writeEntries } from '@/db/entries';
 import { readSettings, writeSettings } from '@/db/settings';
-import { readStoredVersions, removeTombstones } from '@/db/transfer';
+import { removeTombstones } from '@/db/tombstones';
+import { readStoredVersions } from '@/db/transfer';
 import { getMergeAction, getRestoredSyncState, mergeProfiles } from '@/lib/restoreMerge';
 
 import { runInChunks } from './runInChunks';

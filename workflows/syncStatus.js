@@ -1,6 +1,7 @@
 import {
 	countLocalEntries,
 	countOutbox,
+	hasLocalEntries,
 	listRefusedItems,
 	markLocalEntriesPending,
 	withdrawItems,
@@ -25,6 +26,7 @@ export async function loadSyncStatus(services) {
 			entryCount,
 			deletionCount,
 			pendingCount: entryCount + deletionCount,
+			isEverythingSent: runs.some(({ sent }) => sent > 0) && !(await hasLocalEntries(connection)),
 			refusedItems: await listRefusedItems(connection, MAX_LISTED_REFUSALS),
 			runs,
 		};

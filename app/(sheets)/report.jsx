@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { ENTRY_APPEARANCE } from '@/components/entries/entryAppearance';
 import { FieldError } from '@/components/form/FieldError';
@@ -17,6 +17,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/context/SettingsContext';
 import { useShareReport } from '@/hooks/useReport';
+import { useTapLock } from '@/hooks/useTapLock';
 import { useTrendsQuery } from '@/hooks/useTrends';
 import { DEFAULT_PERIOD_DAY_COUNT, PERIOD_DAY_COUNTS } from '@/lib/trends';
 
@@ -32,13 +33,11 @@ export default function ReportSheet() {
 	const [includesNotes, setIncludesNotes] = useState(false);
 	const query = useTrendsQuery(dayCount);
 	const sharing = useShareReport();
-	// A ref, because a second tap can arrive before `isPending` has rendered.
-	const isLocked = useRef(false);
+	const tapLock = useTapLock();
 
 	function startSharing() {
-		if (!isLocked.current) {
-			isLocked.current = true;
-			sharing.mutate({ dayCount, includesNotes }, { onSettled: () => (isLocked.current = false) });
+		if (tapLock.acquire()) {
+			sharing.mutate({ dayCount, includesNotes }, { onSettled: tapLock.release });
 		}
 	}
 
@@ -73,7 +72,8 @@ export default function ReportSheet() {
 					/>
 				</RowGroup>
 				<Text variant="caption" className="px-1">
-					The report is made on this phone. You choose who gets it.
+					The report is made on this phone. You choose who gets it. What you typed to name an “Other
+					complaint” is always included.
 				</Text>
 			</>
 		);

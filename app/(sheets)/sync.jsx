@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 
-import { SheetStatus } from '@/components/sync/SheetStatus';
 import { SyncActions } from '@/components/sync/SyncActions';
 import { SyncDetails } from '@/components/sync/SyncDetails';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetStatus } from '@/components/ui/SheetStatus';
 import { QueryContent } from '@/components/ui/States';
 import { useSettings } from '@/context/SettingsContext';
 import { useSyncStatusQuery } from '@/hooks/useSync';

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { useServices } from '@/context/ServicesProvider';
 import { useSettings } from '@/context/SettingsContext';
+import { useDeferredItems } from '@/hooks/useDeferredItems';
 import { useSaveEntries } from '@/hooks/useEntries';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getCheckInSymptomCodes } from '@/lib/checkIn';
@@ -19,6 +20,8 @@ import { createCheckInFormSchema, createCheckInRow } from '@/schemas/checkInForm
 import { ScoreCard } from './ScoreCard';
 import { SymptomCard } from './SymptomCard';
 import { YesterdayOffer } from './YesterdayOffer';
+
+const INITIAL_ROW_COUNT = 4;
 
 function Notes() {
 	return (
@@ -45,6 +48,7 @@ export function CheckInForm({ recentComplaints, yesterdayTime }) {
 		defaultValues,
 	);
 	const { fields: rows, append } = useFieldArray({ control: form.control, name: 'rows' });
+	const renderedRows = useDeferredItems(rows, INITIAL_ROW_COUNT);
 
 	function pickSymptom(symptomCode, unmatchedText) {
 		const rowIndex = rows.findIndex((row) => row.symptomCode === symptomCode);
@@ -63,7 +67,7 @@ export function CheckInForm({ recentComplaints, yesterdayTime }) {
 			<TimeField name="recordedAt" />
 			<ScoreCard />
 			<SectionTitle>At its worst in the last 24 hours</SectionTitle>
-			{rows.map(({ id, symptomCode }, rowIndex) => (
+			{renderedRows.map(({ id, symptomCode }, rowIndex) => (
 				<SymptomCard
 					key={id}
 					rowIndex={rowIndex}

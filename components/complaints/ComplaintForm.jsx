@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { EntryFormSheet } from '@/components/entries/EntryFormSheet';
@@ -21,11 +21,14 @@ import { TemperatureField } from './TemperatureField';
 
 function ComplaintFields({ symptom }) {
 	const { field, fieldState } = useController({ name: 'grade' });
+	const { getValues } = useFormContext();
+	// A temperature entered under another symptom is never dropped, since it may warn.
+	const [hasTemperature] = useState(() => getValues('temperatureText').trim() !== '');
 	const isOther = symptom.code === OTHER_SYMPTOM_CODE;
 	return (
 		<>
 			{isOther && <TextField name="text" label="What is the complaint?" multiline />}
-			{symptom.asksTemperature && <TemperatureField name="temperatureText" />}
+			{(symptom.asksTemperature || hasTemperature) && <TemperatureField name="temperatureText" />}
 			<View className="px-1">
 				<Text variant="heading">How bad was it at its worst?</Text>
 				<Text variant="secondary">In the last 24 hours</Text>
@@ -72,9 +75,6 @@ export function ComplaintForm({ entry, initialTime }) {
 			// A grade describes one symptom, so it must be chosen again.
 			form.setValue('grade', null, { shouldDirty: true });
 			form.clearErrors();
-		}
-		if (!newSymptom.asksTemperature) {
-			form.setValue('temperatureText', '', { shouldDirty: true });
 		}
 		if (unmatchedText && form.getValues('text') === '') {
 			form.setValue('text', unmatchedText, { shouldDirty: true });

@@ -5,6 +5,7 @@ import { CallButton } from '@/components/contacts/CallButton';
 import { IconLine, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/context/SettingsContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { parseTemperature } from '@/lib/temperature';
 import { getHighestWarningLevel } from '@/lib/warning';
 
@@ -24,6 +25,20 @@ export function UnwellNote() {
 	);
 }
 
+function CallNotice({ isEmergency }) {
+	const title = isEmergency ? 'Get emergency help now' : 'Do not wait to call';
+	const message = 'This is not saved yet, but it needs a call now.';
+	useAnnouncement(`${title}. ${message}`);
+	return (
+		<Notice role="alert" tone="destructive" icon={TriangleAlert} title={title}>
+			<CallButton isEmergency={isEmergency} variant="destructive" />
+			<Text variant="secondary" color="foreground">
+				{message}
+			</Text>
+		</Notice>
+	);
+}
+
 /**
  * Validation never hides a warning: this shows while Save is refused and one of `rows`
  * (`{ symptomCode, grade, temperatureText }`, as entered) would warn.
@@ -38,21 +53,6 @@ export function RefusedSaveAdvice({ rows }) {
 			temperatureC: parseTemperature(temperatureText, temperatureUnit).temperatureC,
 		})),
 	);
-	if (level === 'none' || Object.keys(fieldErrors).length === 0) {
-		return null;
-	}
-	const isEmergency = level === 'emergency';
-	return (
-		<Notice
-			role="alert"
-			tone="destructive"
-			icon={TriangleAlert}
-			title={isEmergency ? 'Get emergency help now' : 'Do not wait to call'}
-		>
-			<CallButton isEmergency={isEmergency} variant="destructive" />
-			<Text variant="secondary" color="foreground">
-				This is not saved yet, but it needs a call now.
-			</Text>
-		</Notice>
-	);
+	const isRefused = Object.keys(fieldErrors).length > 0;
+	return isRefused && level !== 'none' && <CallNotice isEmergency={level === 'emergency'} />;
 }

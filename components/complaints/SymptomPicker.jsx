@@ -6,6 +6,7 @@ import { SearchInput } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDeferredItems } from '@/hooks/useDeferredItems';
 import { useRecentComplaintsQuery } from '@/hooks/useEntries';
 import {
 	getSymptom,
@@ -62,21 +63,26 @@ function RecentSymptoms({ onPick }) {
 
 function SearchResults({ query, onPick }) {
 	const symptoms = searchSymptoms(query);
-	if (symptoms.length > 0) {
-		return <SymptomSection title="Matches" symptoms={symptoms} onPick={onPick} />;
-	}
+	const otherSymptom = getSymptom(OTHER_SYMPTOM_CODE);
+	const hasMatches = symptoms.length > 0;
 	return (
-		<SymptomSection
-			title="No match. You can describe it yourself."
-			symptoms={[getSymptom(OTHER_SYMPTOM_CODE)]}
-			onPick={(symptomCode) => onPick(symptomCode, query.trim())}
-		/>
+		<>
+			{hasMatches && <SymptomSection title="Matches" symptoms={symptoms} onPick={onPick} />}
+			{!symptoms.includes(otherSymptom) && (
+				<SymptomSection
+					title={hasMatches ? 'None of these?' : 'No match. You can describe it yourself.'}
+					symptoms={[otherSymptom]}
+					onPick={(symptomCode) => onPick(symptomCode, query.trim())}
+				/>
+			)}
+		</>
 	);
 }
 
-/** Calls `onPick(symptomCode, unmatchedText)`; the text is the search that found nothing, if any. */
+/** Calls `onPick(symptomCode, unmatchedText)`; the text is a search that ended in Other complaint. */
 export function SymptomPicker({ onPick }) {
 	const [query, setQuery] = useState('');
+	const groups = useDeferredItems(groupSymptomsByArea(), 1);
 
 	function pickSymptom(symptomCode, unmatchedText = '') {
 		Keyboard.dismiss();
@@ -94,7 +100,7 @@ export function SymptomPicker({ onPick }) {
 			{query.trim() === '' ? (
 				<>
 					<RecentSymptoms onPick={pickSymptom} />
-					{groupSymptomsByArea().map(({ area, symptoms }) => (
+					{groups.map(({ area, symptoms }) => (
 						<SymptomSection key={area} title={area} symptoms={symptoms} onPick={pickSymptom} />
 					))}
 				</>

@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
@@ -66,7 +67,12 @@ function MonthHeader({ month, hasNextMonth, onShift }) {
  * The month of `selectedDay`. Turning the month moves the selection with it, so the list below
  * always belongs to a day in view. `summaries` is `undefined` until it is loaded.
  */
-export function MonthCalendar({ selectedDay, today, summaries, onSelect }) {
+export const MonthCalendar = memo(function MonthCalendar({
+	selectedDay,
+	today,
+	summaries,
+	onSelect,
+}) {
 	const { haptics } = useServices();
 	const spareWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - MIN_CARD_WIDTH;
 	const month = getMonth(selectedDay);
@@ -108,4 +114,4 @@ export function MonthCalendar({ selectedDay, today, summaries, onSelect }) {
 			/>
 		</View>
 	);
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { GradeBadge } from '@/components/complaints/GradeBadge';
@@ -13,7 +13,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { getEntryTime } from '@/lib/entries';
 import { getEntryDetail, getEntryTitle } from '@/lib/entryText';
 import { formatClockTime } from '@/lib/format';
-import { GRADE_LABELS } from '@/lib/labels';
+import { formatGrade } from '@/lib/labels';
 import { isWarningEntry } from '@/lib/warning';
 
 import { ENTRY_APPEARANCE } from './entryAppearance';
@@ -29,8 +29,7 @@ function getEntryIcon(entry) {
 	}
 }
 
-/** An entry in a list. Tapping it opens its form, where it can be edited or deleted. */
-export function EntryRow({ entry }) {
+function EntryRowContent({ entry }) {
 	const { profile, centreLink } = useSettings();
 	const title = getEntryTitle(entry, profile.temperatureUnit);
 	const detail = getEntryDetail(entry);
@@ -38,12 +37,13 @@ export function EntryRow({ entry }) {
 	const isComplaint = entry.entryType === 'complaint';
 	const isWarning = isWarningEntry(entry);
 	const syncMark = centreLink && ENTRY_SYNC_MARKS[entry.syncState];
+	// The label starts with the visible words in their order, so that voice control can name the row.
 	const labelParts = [
 		title,
-		isComplaint && `grade ${entry.grade}, ${GRADE_LABELS[entry.grade]}`,
-		isWarning && 'warning',
+		isComplaint && formatGrade(entry.grade),
 		detail,
 		time,
+		isWarning && 'warning',
 		syncMark?.label,
 	];
 
@@ -55,32 +55,32 @@ export function EntryRow({ entry }) {
 			onPress={() => router.navigate({ pathname: `/${entry.entryType}`, params: { id: entry.id } })}
 		>
 			<IconTile icon={getEntryIcon(entry)} tone={ENTRY_APPEARANCE[entry.entryType].tone} />
-			<View className="flex-1 gap-0.5">
-				<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-					<Text variant="strong" className="max-w-full">
-						{title}
-					</Text>
-					<Text variant="secondary">{time}</Text>
-				</View>
-				<View className="flex-row gap-3">
-					<View className="flex-1 gap-0.5">
-						{isComplaint && (
-							<View className="flex-row items-center gap-1.5">
-								<GradeBadge grade={entry.grade} />
-								{isWarning && <Icon icon={TriangleAlert} color="destructive" size={17} />}
-							</View>
-						)}
-						{detail !== '' && (
-							<Text variant="secondary" numberOfLines={3}>
-								{detail}
-							</Text>
-						)}
-					</View>
-					{syncMark && (
-						<Icon icon={syncMark.icon} color={syncMark.color} size={17} className="pt-0.5" />
+			{/* The time wraps below the text when large type makes it wider than a third of the row. */}
+			<View className="flex-1 flex-row flex-wrap gap-x-3">
+				<View className="shrink grow basis-2/3 gap-0.5 self-center">
+					<Text variant="strong">{title}</Text>
+					{isComplaint && <GradeBadge grade={entry.grade} isWarning={isWarning} />}
+					{detail !== '' && (
+						<Text variant="secondary" numberOfLines={3}>
+							{detail}
+						</Text>
 					)}
+				</View>
+				<View className="items-end gap-1 pt-0.5">
+					<Text variant="secondary">{time}</Text>
+					{syncMark && <Icon icon={syncMark.icon} color={syncMark.color} size={17} />}
 				</View>
 			</View>
 		</Touchable>
 	);
 }
+
+/** Every refetch returns new objects. Search changes `text` to an excerpt without an edit. */
+function isSameVersion(previousProps, props) {
+	return ['id', 'updatedAt', 'syncState', 'text'].every(
+		(key) => previousProps.entry[key] === props.entry[key],
+	);
+}
+
+/** An entry in a list. Tapping it opens its form, where it can be edited or deleted. */
+export const EntryRow = memo(EntryRowContent, isSameVersion);

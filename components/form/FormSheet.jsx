@@ -1,10 +1,10 @@
-import { useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSheetExit } from '@/hooks/useSheetExit';
+import { useTapLock } from '@/hooks/useTapLock';
 
 import { DeleteButton } from './DeleteButton';
 import { FieldError } from './FieldError';
@@ -28,8 +28,7 @@ export function FormSheet({
 }) {
 	const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
 	const closeSheet = useSheetExit({ isDirty, onBack });
-	// A ref, because a second tap can arrive before `isSubmitting` has rendered.
-	const isLocked = useRef(false);
+	const tapLock = useTapLock();
 	const saveError = errors.root?.save?.message;
 
 	async function saveValues(values) {
@@ -42,10 +41,9 @@ export function FormSheet({
 	}
 
 	async function submitForm() {
-		if (isLocked.current) {
+		if (!tapLock.acquire()) {
 			return;
 		}
-		isLocked.current = true;
 		Keyboard.dismiss();
 		let isSaved = false;
 		await form.handleSubmit(async (values) => {
@@ -54,7 +52,7 @@ export function FormSheet({
 		if (isSaved) {
 			closeSheet();
 		} else {
-			isLocked.current = false;
+			tapLock.release();
 		}
 	}
 

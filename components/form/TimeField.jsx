@@ -1,3 +1,4 @@
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { subDays } from 'date-fns/subDays';
@@ -15,11 +16,17 @@ import { PickerRow } from './PickerRow';
 
 /** The "When" row for the field `name`, whose value is in epoch milliseconds. */
 export function TimeField({ name }) {
-	const { field, fieldState } = useController({ name });
+	const { field, fieldState, formState } = useController({ name });
 	// At midnight, "Today, 23:58" must become "Yesterday, 23:58".
 	useCurrentDay();
 	const now = useServices().clock.getNow();
 	const earliestTime = startOfDay(subDays(now, MAX_BACKDATE_DAYS)).getTime();
+
+	function changeTime(date) {
+		// A picker drops the seconds, which must not turn the initial time into a changed one.
+		const initialTime = formState.defaultValues[name];
+		field.onChange(isSameMinute(date, initialTime) ? initialTime : startOfMinute(date).getTime());
+	}
 
 	return (
 		<View className="gap-2">
@@ -33,7 +40,7 @@ export function TimeField({ name }) {
 					// The bounds include the current value, or the picker would move an old entry.
 					minimumDate={new Date(Math.min(earliestTime, field.value))}
 					maximumDate={new Date(Math.max(now.getTime(), field.value))}
-					onChange={(date) => field.onChange(startOfMinute(date).getTime())}
+					onChange={changeTime}
 				/>
 			</RowGroup>
 			<FieldError message={fieldState.error?.message} />

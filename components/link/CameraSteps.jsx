@@ -5,10 +5,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { Platform, View } from 'react-native';
 
-import { SheetStatus } from '@/components/sync/SheetStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/Notice';
+import { SheetStatus } from '@/components/ui/SheetStatus';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesProvider';
 

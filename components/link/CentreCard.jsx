@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/context/SettingsContext';
 import { useStartSync, useSyncSheetOpener, useSyncStatusQuery, useUnlink } from '@/hooks/useSync';
 
-function CardHeader({ title, subtitle }) {
+function CentreHeader({ title, subtitle }) {
 	return (
 		<View className="flex-row items-center gap-3">
 			<IconTile icon={Hospital} />
@@ -30,7 +30,7 @@ function CardHeader({ title, subtitle }) {
 function UnlinkedCard() {
 	return (
 		<Card>
-			<CardHeader title="No centre linked" subtitle="Not signed in" />
+			<CentreHeader title="No centre linked" subtitle="Not signed in" />
 			<Text variant="secondary">
 				We recommend linking your treatment centre. You choose when to send your entries.
 			</Text>
@@ -58,7 +58,7 @@ function LinkedCard({ centreLink: { centreName, studyId } }) {
 
 	return (
 		<Card className="pb-1.5">
-			<CardHeader
+			<CentreHeader
 				title={centreName}
 				subtitle={[signInState, studyId && `Study ${studyId}`].filter(Boolean).join(' · ')}
 			/>

@@ -5,8 +5,8 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { ActivityIndicator } from 'react-native';
 
-import { SheetStatus } from '@/components/sync/SheetStatus';
 import { Button } from '@/components/ui/Button';
+import { SheetStatus } from '@/components/ui/SheetStatus';
 import { useTheme } from '@/context/ThemeProvider';
 import { getLinkErrorText } from '@/lib/linkText';
 

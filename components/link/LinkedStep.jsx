@@ -4,10 +4,10 @@ import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Phone from 'lucide-react-native/icons/phone';
 
-import { SheetStatus } from '@/components/sync/SheetStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/Notice';
+import { SheetStatus } from '@/components/ui/SheetStatus';
 import { useSettings } from '@/context/SettingsContext';
 
 export function Linked() {

@@ -22,8 +22,8 @@ export function MedicationForm({ entry, initialTime }) {
 	});
 	const shouldSave = useDuplicateCheck(entry);
 	const [isSuggesting, setIsSuggesting] = useState(!entry);
-	// A prefilled dose belongs to a picked name, and goes with it. A dose typed here stays.
-	const [isDosePrefilled, setIsDosePrefilled] = useState(Boolean(entry?.rxcui));
+	// A prefilled dose belongs to a picked name, and goes with it. A typed or stored dose stays.
+	const [isDosePrefilled, setIsDosePrefilled] = useState(false);
 
 	function setValues(values) {
 		for (const [name, value] of Object.entries(values)) {

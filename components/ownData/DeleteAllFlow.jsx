@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { useOverlayActions } from '@/context/OverlayProvider';
 import { useSettings } from '@/context/SettingsContext';
 import { useDeleteAll, useDeletionSummaryQuery } from '@/hooks/useDeleteAll';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useNavigationLock } from '@/hooks/useNavigationLock';
-import { useGoBack } from '@/hooks/useSheetExit';
 
 import { DeletionSummary } from './DeletionSummary';
 import { PendingDeletionsStep } from './PendingDeletionsStep';

@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { formatCount, formatInteger } from '@/lib/format';
+import { formatEntryCount, formatInteger } from '@/lib/format';
 
 import { useLastExportText } from './useLastExportText';
 
@@ -21,7 +21,7 @@ export function DeletionSummary({ entryCount, unsentEntryCount, centreName }) {
 					<Row
 						icon={BookOpen}
 						tone="destructive"
-						title={formatCount(entryCount, 'entry', 'entries')}
+						title={formatEntryCount(entryCount)}
 						subtitle={
 							unsentEntryCount > 0 &&
 							`Including ${formatInteger(unsentEntryCount)} not yet sent to your centre`

@@ -13,7 +13,7 @@ import { Page, ScreenHeader } from '@/components/ui/Screen';
 import { QueryContent, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useEntryCountQuery } from '@/hooks/useExport';
-import { formatCount } from '@/lib/format';
+import { formatEntryCount } from '@/lib/format';
 
 import { useLastExportText } from './useLastExportText';
 
@@ -36,7 +36,7 @@ export function ExportIntroduction({ onExport }) {
 						<RowGroup>
 							<Row
 								icon={BookOpen}
-								title={formatCount(entryCount, 'entry', 'entries')}
+								title={formatEntryCount(entryCount)}
 								subtitle="With your own contacts and settings"
 							/>
 						</RowGroup>

@@ -2,10 +2,9 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Button } from '@/components/ui/Button';
-import { useGoBack } from '@/hooks/useSheetExit';
+import { useGoBack } from '@/hooks/useGoBack';
 import { MAX_EXPORT_BYTE_COUNT } from '@/lib/exportFile';
-import { formatCount } from '@/lib/format';
-import { formatFileSize } from '@/lib/restoreText';
+import { formatEntryCount, formatFileSize } from '@/lib/format';
 
 import { FileRow } from './FileRow';
 import { OutcomePage } from './OutcomePage';
@@ -51,7 +50,7 @@ export function ExportResult({ exportedFile, isSharing, onShare }) {
 		>
 			<FileRow
 				fileName={fileName}
-				description={`${formatCount(entryCount, 'entry', 'entries')} · ${formatFileSize(byteCount)}`}
+				description={`${formatEntryCount(entryCount)} · ${formatFileSize(byteCount)}`}
 			/>
 		</OutcomePage>
 	);

@@ -10,7 +10,7 @@ import { useServices } from '@/context/ServicesProvider';
 import { useSettings } from '@/context/SettingsContext';
 import { useTodayQuery } from '@/hooks/useEntries';
 import { useChangeSettings } from '@/hooks/useStoredSettings';
-import { isExportSuggestionDue } from '@/lib/exportFile';
+import { isExportSuggestionDue } from '@/lib/exportSuggestion';
 
 /** Shows until the patient exports or declines. The next export starts the 30 days again. */
 export function ExportSuggestion() {

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
 import { Button } from '@/components/ui/Button';
-import { formatCount } from '@/lib/format';
+import { formatEntryCount } from '@/lib/format';
 
 import { OutcomePage } from './OutcomePage';
 
@@ -15,7 +15,7 @@ const FAILURE_CAUSES = {
 const DEFAULT_FAILURE_CAUSE = 'Your centre could not be reached.';
 
 function getOutcome({ deletionCount, centreName, errorCode }) {
-	const deletedEntries = `${formatCount(deletionCount, 'entry', 'entries')} that you deleted`;
+	const deletedEntries = `${formatEntryCount(deletionCount)} that you deleted`;
 	if (errorCode) {
 		return {
 			icon: CloudOff,

@@ -1,29 +1,20 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Page } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { formatCount, formatInteger } from '@/lib/format';
+import { formatEntryCount, formatInteger } from '@/lib/format';
 
 function EntryProgress({ label, doneCount, totalCount }) {
 	const percentage = Math.round((doneCount / totalCount) * 100);
 	return (
 		<View className="gap-2.5 px-6">
-			<View
-				accessible
-				role="progressbar"
-				aria-label={label}
-				aria-valuemin={0}
-				aria-valuemax={100}
-				aria-valuenow={percentage}
-				className="h-2.5 overflow-hidden rounded-full bg-border"
-			>
-				<View className="h-full rounded-full bg-primary" style={{ width: `${percentage}%` }} />
-			</View>
+			<ProgressBar label={label} percentage={percentage} />
 			<Text variant="label" className="text-center">
-				{formatInteger(doneCount)} of {formatCount(totalCount, 'entry', 'entries')}
+				{formatInteger(doneCount)} of {formatEntryCount(totalCount)}
 			</Text>
 		</View>
 	);

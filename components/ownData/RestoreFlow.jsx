@@ -22,14 +22,14 @@ const STAGES = {
 	restoring: { icon: RotateCcw, title: 'Restoring your diary' },
 };
 
-function RestoreResult({ summary, onDone }) {
+function RestoreResult({ summary, isLinked, onDone }) {
 	return (
 		<OutcomePage
 			icon={CircleCheck}
 			tone="primary"
 			title="Your diary is restored"
 			message={
-				summary.isFreshInstall
+				summary.isFreshInstall && !isLinked
 					? 'A link to a centre is not part of an export. If you had one, ask your centre for a new code.'
 					: 'You can find the entries in the Diary.'
 			}
@@ -61,7 +61,7 @@ export function RestoreFlow({ restore, isLinked = false, backLabel, onCancel, on
 		return <ProgressPage {...STAGES[progress.stage]} progress={progress} />;
 	}
 	if (result) {
-		return <RestoreResult summary={result} onDone={onDone} />;
+		return <RestoreResult summary={result} isLinked={isLinked} onDone={onDone} />;
 	}
 	if (refusal) {
 		return (

@@ -8,7 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { formatCount } from '@/lib/format';
+import { formatCount, formatEntryCount } from '@/lib/format';
 
 /** `titles` follow the count: before the restore, and after it. */
 const ENTRY_ROWS = [
@@ -46,7 +46,7 @@ export function RestoreSummary({ summary, isDone = false }) {
 				({ action, titles, ...rowProps }) => (
 					<Row
 						key={action}
-						title={`${formatCount(entryCounts[action], 'entry', 'entries')} ${titles[isDone ? 1 : 0]}`}
+						title={`${formatEntryCount(entryCounts[action])} ${titles[isDone ? 1 : 0]}`}
 						{...rowProps}
 					/>
 				),

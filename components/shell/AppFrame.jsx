@@ -9,18 +9,22 @@ import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
 import { Toast } from '@/components/ui/Toast';
 import { OverlayProvider, useOverlayState } from '@/context/OverlayProvider';
 import { ThemeProvider, useTheme } from '@/context/ThemeProvider';
+import palette from '@/lib/palette.json';
 
-function getNavigationTheme({ isDark, colors }) {
-	const baseTheme = isDark ? DarkTheme : DefaultTheme;
-	return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+function createNavigationTheme(baseTheme, { background }) {
+	return { ...baseTheme, colors: { ...baseTheme.colors, background } };
 }
 
+// Constants, because a new theme object would render every navigator again.
+const LIGHT_NAVIGATION_THEME = createNavigationTheme(DefaultTheme, palette.light);
+const DARK_NAVIGATION_THEME = createNavigationTheme(DarkTheme, palette.dark);
+
 function ThemedFrame({ children }) {
-	const theme = useTheme();
+	const { isDark } = useTheme();
 	const { toast, confirmation } = useOverlayState();
 	return (
-		<NavigationThemeProvider value={getNavigationTheme(theme)}>
-			<StatusBar style={theme.isDark ? 'light' : 'dark'} />
+		<NavigationThemeProvider value={isDark ? DARK_NAVIGATION_THEME : LIGHT_NAVIGATION_THEME}>
+			<StatusBar style={isDark ? 'light' : 'dark'} />
 			{/* A collapsable view would re-parent the native stack whenever `aria-hidden` changes. */}
 			<View
 				collapsable={false}

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +17,9 @@ const TABS = [
 	{ routeName: 'info', label: 'Info', icon: BookOpen },
 	{ routeName: 'settings', label: 'Settings', icon: Settings },
 ];
+
+/** VoiceOver has no trait for the role 'tab'. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }) {
 	const { haptics } = useServices();
@@ -32,13 +35,13 @@ export function TabBar({ state, navigation, insets }) {
 			className="flex-row border-t border-border bg-card"
 			style={{ paddingBottom: insets.bottom }}
 		>
-			{TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map((tab) => {
+			{TABS.map((tab) => {
 				const isSelected = state.routes[state.index].name === tab.routeName;
 				const color = isSelected ? 'primary' : 'mutedForeground';
 				return (
 					<Touchable
 						key={tab.routeName}
-						role="tab"
+						role={TAB_ROLE}
 						label={tab.label}
 						aria-selected={isSelected}
 						className="min-h-14 flex-1 items-center justify-center gap-0.5 pt-1"

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { useOverlayActions } from '@/context/OverlayProvider';
 import { useSettings } from '@/context/SettingsContext';
 import { useIncludeEarlierEntries, useLocalEntryCountQuery } from '@/hooks/useSync';
-import { formatCount } from '@/lib/format';
+import { formatEntryCount } from '@/lib/format';
 
 /** Offers to make the `local` entries pending, if there are any. */
 export function EarlierEntries() {
@@ -16,7 +16,7 @@ export function EarlierEntries() {
 	if (!entryCount) {
 		return null;
 	}
-	const countText = formatCount(entryCount, 'entry', 'entries');
+	const countText = formatEntryCount(entryCount);
 
 	async function confirmAndInclude() {
 		const isConfirmed = await askConfirmation({

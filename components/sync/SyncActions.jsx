@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/Button';
-import { useGoBack } from '@/hooks/useSheetExit';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useStartSync, useSyncActivity, useUnlink } from '@/hooks/useSync';
 
 export function SyncActions({ status }) {

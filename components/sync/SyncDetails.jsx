@@ -1,5 +1,6 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 
+import { SheetStatus } from '@/components/ui/SheetStatus';
 import { useSettings } from '@/context/SettingsContext';
 import { useSyncActivity } from '@/hooks/useSync';
 import { getRunDetail, getRunTitle } from '@/lib/syncText';
@@ -7,7 +8,6 @@ import { getRunDetail, getRunTitle } from '@/lib/syncText';
 import { EarlierEntries } from './EarlierEntries';
 import { EarlierRuns } from './EarlierRuns';
 import { RefusedItems } from './RefusedItems';
-import { SheetStatus } from './SheetStatus';
 import { SyncProgress } from './SyncProgress';
 import { getRunAppearance, getSyncSummary } from './syncSummary';
 

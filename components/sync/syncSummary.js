@@ -30,7 +30,7 @@ export function getSyncSummary(status, { isSyncing, centreName }) {
 	return {
 		icon: CloudCheck,
 		tone: 'primary',
-		title: status.runs.some(({ sent }) => sent > 0) ? 'All sent' : 'Nothing to send',
+		title: status.isEverythingSent ? 'All sent' : 'Nothing to send',
 		message: `New entries wait here until you choose to send them to ${centreName}.`,
 	};
 }

@@ -1,8 +1,12 @@
 import { EntryRow } from '@/components/entries/EntryRow';
 import { Card, RowGroup, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useDeferredItems } from '@/hooks/useDeferredItems';
+
+const INITIAL_ROW_COUNT = 6;
 
 export function TodayEntries({ entries }) {
+	const renderedEntries = useDeferredItems(entries, INITIAL_ROW_COUNT);
 	return (
 		<Section title="Today’s entries">
 			{entries.length === 0 ? (
@@ -11,7 +15,7 @@ export function TodayEntries({ entries }) {
 				</Card>
 			) : (
 				<RowGroup>
-					{entries.map((entry) => (
+					{renderedEntries.map((entry) => (
 						<EntryRow key={entry.id} entry={entry} />
 					))}
 				</RowGroup>

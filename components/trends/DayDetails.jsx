@@ -4,6 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
+import { GradeBadge } from '@/components/complaints/GradeBadge';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/context/SettingsContext';
@@ -12,8 +13,6 @@ import { parseDay } from '@/lib/days';
 import { getEntryTitle } from '@/lib/entryText';
 import { formatRelativeDate } from '@/lib/format';
 import { describeGrade, describeScore } from '@/lib/trendText';
-
-import { DayGrade } from './DayGrade';
 
 /** `day` is undefined beyond the ends of the period. */
 function StepButton({ day, onSelectDay, ...buttonProps }) {
@@ -102,7 +101,7 @@ export function DayDetails({ day, summary, symptom, onSelectDay }) {
 			</View>
 			{symptom && (
 				<ValueLine name={symptomTitle} description={gradeDescription} isRecorded={grade !== null}>
-					<DayGrade grade={grade} isWarning={isWarning} />
+					<GradeBadge grade={grade} isWarning={isWarning} />
 				</ValueLine>
 			)}
 			<ValueLine name="Well-being" description={describeScore(score)} isRecorded={score !== null}>

@@ -1,10 +1,10 @@
+import { GradeBadge } from '@/components/complaints/GradeBadge';
 import { MAX_GRADE } from '@/lib/limits';
 import { getSymptom } from '@/lib/symptoms';
 import { describeGradeChart, formatShortDay } from '@/lib/trendText';
 
 import { CardHeader } from './CardHeader';
 import { ChartCard } from './ChartCard';
-import { DayGrade } from './DayGrade';
 import { Legend } from './Legend';
 
 const AXIS = { maxValue: MAX_GRADE, tickValues: [0, 1, 2, 3, 4] };
@@ -26,7 +26,7 @@ export function GradeCard(props) {
 		<CardHeader
 			title={name}
 			subtitle="Highest grade each day"
-			figure={<DayGrade grade={worstGrade} isWarning={warningDays.includes(worstDay)} />}
+			figure={<GradeBadge grade={worstGrade} isWarning={warningDays.includes(worstDay)} />}
 			figureCaption={`Worst, ${formatShortDay(worstDay)}`}
 		/>
 	);

@@ -6,7 +6,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/context/ServicesProvider';
 import { useTheme } from '@/context/ThemeProvider';
 import {
+	buildDayLinePath,
 	buildDotPath,
+	buildGridPath,
 	createPlot,
 	findDayAt,
 	getDotRadius,
@@ -25,17 +27,17 @@ const PADDING = { top: 22, right: 18, bottom: 26, left: 22 };
 
 function PlotBackground({ plot, tickValues, cycleStartDays, warnAtGrade }) {
 	const { colors } = useTheme();
-	const gridPath = tickValues.map((value) => `M${plot.left} ${plot.getY(value)}H${plot.right}`);
-	const cyclePath = cycleStartDays.map(
-		(day) => `M${plot.getX(day)} ${plot.top - 5}V${plot.bottom}`,
-	);
 	return (
 		<>
 			{warnAtGrade !== undefined && (
 				<Rect {...getWarningBand(plot, warnAtGrade)} fill={colors.destructiveSoft} />
 			)}
-			<Path d={gridPath.join('')} stroke={colors.border} />
-			<Path d={cyclePath.join('')} stroke={colors.event} strokeDasharray="3 3" />
+			<Path d={buildGridPath(plot, tickValues)} stroke={colors.border} />
+			<Path
+				d={buildDayLinePath(plot, cycleStartDays, plot.top - 5)}
+				stroke={colors.event}
+				strokeDasharray="3 3"
+			/>
 		</>
 	);
 }
@@ -46,7 +48,7 @@ function DayCursor({ plot, series, day }) {
 	return (
 		<>
 			<Path
-				d={`M${plot.getX(day)} ${plot.top}V${plot.bottom}`}
+				d={buildDayLinePath(plot, [day], plot.top)}
 				stroke={colors.foreground}
 				strokeWidth={1.5}
 			/>

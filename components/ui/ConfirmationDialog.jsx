@@ -1,6 +1,8 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AlertDialog, AlertDialogDescription, AlertDialogTitle } from './AlertDialog';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
@@ -15,6 +17,7 @@ export function ConfirmationDialog({
 	onAnswer,
 }) {
 	const insets = useSafeAreaInsets();
+	useAnnouncement(title);
 	return (
 		<AlertDialog onDismiss={() => onAnswer(false)}>
 			<FadeIn style={{ flex: 1 }}>

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useGoBack } from '@/hooks/useSheetExit';
+import { useGoBack } from '@/hooks/useGoBack';
 
 import { Button } from './Button';
 import { mergeClasses } from './mergeClasses';

@@ -6,7 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useGoBack } from '@/hooks/useSheetExit';
+import { useGoBack } from '@/hooks/useGoBack';
 
 import { IconButton } from './Button';
 import { Footer } from './Screen';
@@ -17,6 +17,9 @@ const ENTERING = SlideInDown.duration(250);
 
 /** The share of the window that `notes` may take before they scroll. */
 const MAX_NOTES_HEIGHT_RATIO = 0.3;
+
+/** Leaves room below the cursor for the message under a field. */
+const CURSOR_CLEARANCE = 88;
 
 function SheetHeader({ title, action, onBack, onClose }) {
 	return (
@@ -35,8 +38,8 @@ function SheetHeader({ title, action, onBack, onClose }) {
 }
 
 /**
- * The frame of every route in app/(sheets). `footer` stays above the keyboard, and `notes` stay in
- * view above the footer. `onBack` turns the close button into a back button. `isCompact` fits the
+ * The frame of every route in app/(sheets). `footer` stays above the keyboard, and `notes` are pinned
+ * above the footer while the keyboard is closed. `onBack` turns the close button into a back button. `isCompact` fits the
  * height to the content. A new `title` is a new step, which starts scrolled to the top.
  */
 export function Sheet({ title, action, onBack, notes, footer, isCompact = false, children }) {
@@ -62,7 +65,7 @@ export function Sheet({ title, action, onBack, notes, footer, isCompact = false,
 					<SheetHeader title={title} action={action} onBack={onBack} onClose={goBack} />
 					<SheetScrollView
 						key={title}
-						keyboardOffset={footer ? footerHeight + 24 : 24}
+						keyboardOffset={(footer ? footerHeight : 0) + CURSOR_CLEARANCE}
 						bottomPadding={footer ? 16 : insets.bottom + 16}
 					>
 						{children}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AlertDialogDescription, AlertDialogTitle } from '@/components/ui/AlertDialog';
 import { Icon } from '@/components/ui/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useContacts } from '@/hooks/useContacts';
 
 function getAdvice({ isEmergency, isBackdated, hasTeamNumber, emergencyNumber }) {
@@ -22,24 +23,25 @@ function getAdvice({ isEmergency, isBackdated, hasTeamNumber, emergencyNumber })
 
 export function WarningHeader({ isEmergency, isBackdated }) {
 	const { firstContact, emergencyNumber } = useContacts();
+	const title =
+		isEmergency && !isBackdated ? `Call ${emergencyNumber} now` : 'Contact your\ncare team now';
+	const advice = getAdvice({
+		isEmergency,
+		isBackdated,
+		hasTeamNumber: Boolean(firstContact),
+		emergencyNumber,
+	});
+	useAnnouncement(`${title}. ${advice}`);
+
 	return (
 		<View className="items-center gap-2 bg-destructive-soft px-6 pb-6 pt-5">
 			<View className="mb-1 h-[72px] w-[72px] items-center justify-center rounded-full bg-destructive">
 				<Icon icon={isEmergency ? Siren : TriangleAlert} color="destructiveForeground" size={36} />
 			</View>
 			<AlertDialogTitle variant="title" className="max-w-full text-center">
-				{isEmergency && !isBackdated
-					? `Call ${emergencyNumber} now`
-					: 'Contact your\ncare team now'}
+				{title}
 			</AlertDialogTitle>
-			<AlertDialogDescription className="text-center">
-				{getAdvice({
-					isEmergency,
-					isBackdated,
-					hasTeamNumber: Boolean(firstContact),
-					emergencyNumber,
-				})}
-			</AlertDialogDescription>
+			<AlertDialogDescription className="text-center">{advice}</AlertDialogDescription>
 		</View>
 	);
 }

@@ -74,6 +74,15 @@ test('a rise is measured from the latest earlier record, not the highest', () =>
 	expect(adviseOn(drafts).kind).toBe('gradeIncrease');
 });
 
+test('an earlier Other complaint is no previous record of a different one', () => {
+	const drafts = [
+		buildComplaint({ symptomCode: 'other', grade: 2, text: 'Jaw pain' }),
+		buildEarlierComplaint(2, { symptomCode: 'other', grade: 1, text: 'Hiccups' }),
+	];
+
+	expect(adviseOn(drafts).kind).toBe('gradeIncrease');
+});
+
 test('symptoms that are never an emergency give no advice at grade 2', () => {
 	const drafts = ['alopecia', 'insomnia'].map((symptomCode) =>
 		buildComplaint({ symptomCode, grade: 2 }),

@@ -9,6 +9,17 @@ test.each([
 	["can't breathe", 'dyspnoea'],
 	['black stool', 'rectal_bleeding'],
 	['suicidal', 'depression'],
+	['chest pains', 'chest_pain'],
+	['pains in my chest', 'chest_pain'],
+	['severe chest pain', 'chest_pain'],
+	['chest pain left side', 'chest_pain'],
+	['feeling confused', 'confusion'],
+	['fevers', 'fever'],
+	['temperature 39', 'fever'],
+	['swollen legs', 'limb_oedema'],
+	['nose bleeds', 'epistaxis'],
+	['headaches', 'headache'],
+	['breathing problems', 'dyspnoea'],
 ])('searchSymptoms ranks %j as %s', (query, expectedCode) => {
 	expect(searchSymptoms(query)[0].code).toBe(expectedCode);
 });

@@ -1,14 +1,14 @@
+import { groupItemsBy } from '@/lib/arrays';
 import { filterEntries } from '@/lib/entries';
 import { formatDose, getEntryTitle } from '@/lib/entryText';
 import { formatInteger } from '@/lib/format';
-import { groupItemsBy } from '@/lib/grouping';
 import { groupMedications, summarizeMedication } from '@/lib/periodSummary';
 import { getSymptom } from '@/lib/symptoms';
 import { formatTemperature } from '@/lib/temperature';
 import { formatMedicationUse } from '@/lib/trendText';
 import { isWarningEntry } from '@/lib/warning';
 
-import { markup } from './markup';
+import { renderHtml } from './markup';
 import {
 	LEGEND,
 	renderEntryRow,
@@ -27,7 +27,7 @@ function getWarningTag(entry) {
 function renderRemainingSymptoms({ summary }) {
 	const symptoms = summary.symptoms.slice(SUMMARY_SYMPTOM_COUNT);
 	const section = renderSymptomSection('Complaints, continued', summary, symptoms);
-	return section && markup`<div class="compact">${section}</div>`;
+	return section && renderHtml`<div class="compact">${section}</div>`;
 }
 
 function renderAllWarnings({ warnings, temperatureUnit }) {
@@ -75,7 +75,7 @@ function renderMedicationRow(medication) {
 	const latestEntry = entries.reduce((latest, entry) =>
 		entry.takenAt > latest.takenAt ? entry : latest,
 	);
-	return markup`<div class="row">
+	return renderHtml`<div class="row">
 		<b class="label">${name}</b>
 		<span class="text">${formatMedicationUse(summarizeMedication(medication))}: ${doses.join(', ')}</span>
 		<span class="tag">Last ${formatEntryTime(latestEntry)}</span>
@@ -114,6 +114,6 @@ export function renderDetailPages(report) {
 		renderTextSection('Notes', annotatedEntries, temperatureUnit),
 	].filter(Boolean);
 	return sections.length > 0
-		? markup`<div class="details">${renderHeader(report, 'Details')}${LEGEND}${sections}</div>`
+		? renderHtml`<div class="details">${renderHeader(report, 'Details')}${LEGEND}${sections}</div>`
 		: null;
 }

@@ -3,7 +3,7 @@ import { summarizePeriod } from '@/lib/periodSummary';
 import { isWarningEntry } from '@/lib/warning';
 
 import { renderDetailPages } from './detailPages';
-import { markup } from './markup';
+import { renderHtml } from './markup';
 import { STYLES } from './styles';
 import { renderSummaryPage } from './summaryPage';
 import { isOtherComplaint } from './text';
@@ -29,7 +29,7 @@ export function buildReportHtml({ entries: allEntries, now, dayCount, includesNo
 		otherComplaints: entries.filter(isOtherComplaint),
 		events: filterEntries(entries, 'event'),
 	};
-	return markup`<!DOCTYPE html>
+	return renderHtml`<!DOCTYPE html>
 <html lang="en-GB">
 <head>
 <meta charset="utf-8">

@@ -1,5 +1,7 @@
 import {
+	buildDayLinePath,
 	buildDotPath,
+	buildGridPath,
 	buildLinePath,
 	createPlot,
 	getDotRadius,
@@ -10,7 +12,7 @@ import { buildGridCells } from '@/lib/gradeGrid';
 import { MAX_SCORE } from '@/lib/limits';
 import { formatShortDay } from '@/lib/trendText';
 
-import { markup } from './markup';
+import { renderHtml } from './markup';
 import { COLORS } from './styles';
 import { getRangeMark } from './text';
 
@@ -28,12 +30,12 @@ const CHART_LAYOUT = {
 };
 
 function renderLabel(x, y, text, fill = COLORS.mutedForeground) {
-	return markup`<text x="${x}" y="${y}" fill="${fill}" font-size="10" text-anchor="middle">${text}</text>`;
+	return renderHtml`<text x="${x}" y="${y}" fill="${fill}" font-size="10" text-anchor="middle">${text}</text>`;
 }
 
 function renderDateLabels(plot, { labelY, tickY }) {
 	return layOutDayTicks(plot, DATE_LABEL_WIDTH).map(({ day, left }) => [
-		markup`<path d="M${plot.getX(day)} ${tickY}v3" stroke="${COLORS.mutedForeground}"/>`,
+		renderHtml`<path d="M${plot.getX(day)} ${tickY}v3" stroke="${COLORS.mutedForeground}"/>`,
 		renderLabel(left + DATE_LABEL_WIDTH / 2, labelY, formatShortDay(day)),
 	]);
 }
@@ -47,7 +49,7 @@ function createGridPlot(days) {
 export function renderGridAxis({ days, cycleStartDays }) {
 	const plot = createGridPlot(days);
 	const cyclePath = cycleStartDays.map((day) => `M${plot.getX(day)} 1l4 4-4 4-4-4z`);
-	return markup`<svg viewBox="0 0 ${GRID_WIDTH} 23" height="23">
+	return renderHtml`<svg viewBox="0 0 ${GRID_WIDTH} 23" height="23">
 		<path d="${cyclePath}" fill="${COLORS.event}"/>${renderDateLabels(plot, { labelY: 19, tickY: 22 })}
 	</svg>`;
 }
@@ -56,17 +58,17 @@ function renderGridCell(plot, symptom, { days, grade, isWarning }) {
 	const x = plot.getX(days[0]) - plot.dayWidth / 2;
 	const width = days.length * plot.dayWidth;
 	if (grade === null) {
-		return markup`<circle cx="${x + width / 2}" cy="7.5" r="0.7" fill="${COLORS.input}"/>`;
+		return renderHtml`<circle cx="${x + width / 2}" cy="7.5" r="0.7" fill="${COLORS.input}"/>`;
 	}
 	const stroke = isWarning ? COLORS.foreground : 'none';
 	const text = `${grade}${getRangeMark(symptom.code, grade)}`;
-	return markup`<rect x="${x + 0.5}" y="0.75" width="${width - 1}" height="13.5" rx="2"
+	return renderHtml`<rect x="${x + 0.5}" y="0.75" width="${width - 1}" height="13.5" rx="2"
 		fill="${COLORS[`grade${grade}`]}" stroke="${stroke}"/>${renderLabel(x + width / 2, 11, text, COLORS[`grade${grade}Foreground`])}`;
 }
 
 export function renderGridRow(days, symptom) {
 	const plot = createGridPlot(days);
-	return markup`<svg viewBox="0 0 ${GRID_WIDTH} ${GRID_ROW_HEIGHT}" height="${GRID_ROW_HEIGHT}" font-weight="700">
+	return renderHtml`<svg viewBox="0 0 ${GRID_WIDTH} ${GRID_ROW_HEIGHT}" height="${GRID_ROW_HEIGHT}" font-weight="700">
 		${buildGridCells(symptom).map((cell) => renderGridCell(plot, symptom, cell))}
 	</svg>`;
 }
@@ -74,12 +76,10 @@ export function renderGridRow(days, symptom) {
 export function renderWellbeingChart({ days, wellbeing, cycleStartDays }, height) {
 	const plot = createPlot({ days, height, ...CHART_LAYOUT });
 	const tickValues = [0, 5, MAX_SCORE];
-	const gridPath = tickValues.map((value) => `M${plot.left} ${plot.getY(value)}H${plot.right}`);
-	const cyclePath = cycleStartDays.map((day) => `M${plot.getX(day)} 11V${plot.bottom}`);
 	const dotRadius = Math.min(getDotRadius(plot), 3);
-	return markup`<svg viewBox="0 0 ${plot.width} ${plot.height}">
-		<path d="${gridPath}" stroke="${COLORS.input}" stroke-width="0.5"/>
-		<path d="${cyclePath}" stroke="${COLORS.event}" stroke-dasharray="3 3"/>
+	return renderHtml`<svg viewBox="0 0 ${plot.width} ${plot.height}">
+		<path d="${buildGridPath(plot, tickValues)}" stroke="${COLORS.input}" stroke-width="0.5"/>
+		<path d="${buildDayLinePath(plot, cycleStartDays, 11)}" stroke="${COLORS.event}" stroke-dasharray="3 3"/>
 		<path d="${buildLinePath(plot, wellbeing.series)}" fill="none" stroke="${COLORS.primary}" stroke-width="1.6"/>
 		<path d="${buildDotPath(plot, wellbeing.series, dotRadius)}" fill="${COLORS.primary}"/>
 		${tickValues.map((value) => renderLabel(6, plot.getY(value) + 3, value))}

@@ -6,7 +6,7 @@ const CHARACTER_ENTITIES = {
 	"'": '&#39;',
 };
 
-/** HTML that `markup` has built, and therefore inserts without escaping. */
+/** HTML that `renderHtml` has built, and therefore inserts without escaping. */
 class Markup {
 	constructor(html) {
 		this.html = html;
@@ -27,9 +27,9 @@ function renderValue(value) {
 }
 
 /**
- * A template tag that escapes every value except the result of another `markup` template. Arrays
+ * A template tag that escapes every value except the result of another `renderHtml` template. Arrays
  * are joined; `undefined`, `null` and `false` render nothing. The result's `html` is the text.
  */
-export function markup(strings, ...values) {
+export function renderHtml(strings, ...values) {
 	return new Markup(strings.map((string, index) => string + renderValue(values[index])).join(''));
 }

@@ -5,7 +5,7 @@ import { formatShortDay } from '@/lib/trendText';
 import { getWarningLevel } from '@/lib/warning';
 
 import { renderGridAxis, renderGridRow } from './graphics';
-import { markup } from './markup';
+import { renderHtml } from './markup';
 import {
 	formatComplaintGrade,
 	formatEntryTime,
@@ -30,18 +30,18 @@ export function renderSection({ title, subtitle, columnHeader, rows }) {
 	if (rows.length === 0) {
 		return null;
 	}
-	const heading = markup`<h2>${title}${subtitle && markup` <small>${subtitle}</small>`}</h2>`;
+	const heading = renderHtml`<h2>${title}${subtitle && renderHtml` <small>${subtitle}</small>`}</h2>`;
 	const blocks = [[heading, columnHeader, rows[0]], ...rows.slice(1)];
-	return markup`<section>${blocks.map((block) => markup`<div class="unbroken">${block}</div>`)}</section>`;
+	return renderHtml`<section>${blocks.map((block) => renderHtml`<div class="unbroken">${block}</div>`)}</section>`;
 }
 
 export function renderEntryRow(entry, { label, text, tag }) {
 	const isLong = text?.length > MAX_COLUMN_TEXT_LENGTH;
-	return markup`<div class="row ${isLong && 'long'}">
+	return renderHtml`<div class="row ${isLong && 'long'}">
 		<span class="time">${formatEntryTime(entry)}</span>
 		<b class="label">${label}</b>
 		<span class="text" dir="auto">${text}</span>
-		${tag && markup`<b class="tag">${tag}</b>`}
+		${tag && renderHtml`<b class="tag">${tag}</b>`}
 	</div>`;
 }
 
@@ -64,9 +64,9 @@ function renderSymptomRow(days, symptom) {
 	const { code, worstGrade, worstDay, dayCountsByGrade } = symptom;
 	const counts = dayCountsByGrade.map(
 		(dayCount, grade) =>
-			markup`<span class="count">${dayCount > 0 ? [dayCount, getRangeMark(code, grade)] : '–'}</span>`,
+			renderHtml`<span class="count">${dayCount > 0 ? [dayCount, getRangeMark(code, grade)] : '–'}</span>`,
 	);
-	return markup`<div class="row symptom">
+	return renderHtml`<div class="row symptom">
 		<span class="name">${formatSymptomName(symptom)}</span>
 		<span class="worst"><b>${worstGrade}${getRangeMark(code, worstGrade)}</b>${formatShortDay(worstDay)}</span>
 		${counts}
@@ -76,11 +76,13 @@ function renderSymptomRow(days, symptom) {
 
 /** The table of `symptoms`, a part of `summary.symptoms`, with the grid as its last column. */
 export function renderSymptomSection(title, summary, symptoms) {
-	const grades = GRADE_LABELS.map((_label, grade) => markup`<span class="count">${grade}</span>`);
+	const grades = GRADE_LABELS.map(
+		(_label, grade) => renderHtml`<span class="count">${grade}</span>`,
+	);
 	return renderSection({
 		title,
 		subtitle: `Worst first. The grid shows the highest grade each ${isWeeklyGrid(summary.days.length) ? 'week' : 'day'}.`,
-		columnHeader: markup`<div class="row head symptom caption">
+		columnHeader: renderHtml`<div class="row head symptom caption">
 			<span class="name">Complaint</span>
 			<span class="worst">Worst, date</span>
 			<span class="counts">Days at grade<br>${grades}</span>
@@ -90,7 +92,7 @@ export function renderSymptomSection(title, summary, symptoms) {
 	});
 }
 
-export const LEGEND = markup`<p class="caption">
+export const LEGEND = renderHtml`<p class="caption">
 	<b>Grades are patient-reported</b> and follow CTCAE v5.0: 0 none, 1 mild, 2 moderate, 3 severe,
 	4 very severe. *&nbsp;Beyond the term’s CTCAE range. ${WARNING_MARK}&nbsp;or an outlined cell: a
 	warning, which advises the patient to call and alerts nobody. ◆&nbsp;Cycle start. A dot or a gap

@@ -1,6 +1,6 @@
 import palette from '@/lib/palette.json';
 
-import { markup } from './markup';
+import { renderHtml } from './markup';
 import { PAGE_MARGIN } from './page';
 
 export const COLORS = palette.light;
@@ -8,7 +8,7 @@ export const COLORS = palette.light;
 // Android takes its margins from `@page`, and iOS from the `margins` option of expo-print. Only
 // iOS supports `-webkit-touch-callout`, so the two never add up.
 // Rows are blocks, not table rows, because WebKit honours `break-inside` only on blocks.
-export const STYLES = markup`
+export const STYLES = renderHtml`
 @supports not (-webkit-touch-callout: none) {
 	@page {
 		margin: ${PAGE_MARGIN}pt;

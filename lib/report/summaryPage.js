@@ -8,7 +8,7 @@ import { describeScore, formatPeriod } from '@/lib/trendText';
 import { getWarningLevel } from '@/lib/warning';
 
 import { renderWellbeingChart } from './graphics';
-import { markup } from './markup';
+import { renderHtml } from './markup';
 import {
 	formatSymptomName,
 	LEGEND,
@@ -30,11 +30,11 @@ const MAX_HEADER_TEXT_LENGTH = 70;
 
 export function renderHeader({ summary, displayName, studyId, now }, title) {
 	const shortenHeaderText = (text) => shortenText(text, MAX_HEADER_TEXT_LENGTH);
-	return markup`<header>
+	return renderHtml`<header>
 		<div><h1>${title}</h1>${formatPeriod(summary.days)}</div>
 		<div class="patient">
-			${displayName && markup`<p><b>${shortenHeaderText(displayName)}</b></p>`}
-			${studyId && markup`<p>Study ID ${shortenHeaderText(studyId)}</p>`}
+			${displayName && renderHtml`<p><b>${shortenHeaderText(displayName)}</b></p>`}
+			${studyId && renderHtml`<p>Study ID ${shortenHeaderText(studyId)}</p>`}
 			<p class="caption">From the Linden diary, ${format(now, 'd MMM yyyy, HH:mm')}</p>
 		</div>
 	</header>`;
@@ -58,13 +58,13 @@ function renderFacts({ summary, warnings, temperatures, temperatureUnit, cycleDa
 		],
 		cycleDay !== null && ['Cycle day today', cycleDay],
 	].filter(Boolean);
-	return markup`<div class="facts">${facts.map(
-		([label, value]) => markup`<div><span class="caption">${label}</span><b>${value}</b></div>`,
+	return renderHtml`<div class="facts">${facts.map(
+		([label, value]) => renderHtml`<div><span class="caption">${label}</span><b>${value}</b></div>`,
 	)}</div>`;
 }
 
 function renderRemark(label, items) {
-	return items.length > 0 && markup`<p class="remark"><b>${label}:</b> ${items.join(', ')}</p>`;
+	return items.length > 0 && renderHtml`<p class="remark"><b>${label}:</b> ${items.join(', ')}</p>`;
 }
 
 /** Returns the first of `names`, shortened, and the count of the rest. */
@@ -103,7 +103,7 @@ function renderWarnings({ warnings, temperatureUnit }) {
 function renderSymptoms({ summary, otherComplaints }) {
 	const { symptoms } = summary;
 	if (symptoms.length === 0) {
-		return markup`<h2>Complaints</h2><p>None recorded in this period.</p>`;
+		return renderHtml`<h2>Complaints</h2><p>None recorded in this period.</p>`;
 	}
 	const remainingSymptoms = symptoms.slice(SUMMARY_SYMPTOM_COUNT).map((symptom) => {
 		const { code, worstGrade } = symptom;
@@ -120,7 +120,7 @@ function renderSymptoms({ summary, otherComplaints }) {
 function renderWellbeing({ summary }, density) {
 	const { recordedDayCount } = summary.wellbeing;
 	if (recordedDayCount === 0) {
-		return markup`<h2>Well-being</h2><p>Not recorded in this period.</p>`;
+		return renderHtml`<h2>Well-being</h2><p>Not recorded in this period.</p>`;
 	}
 	return renderSection({
 		title: 'Well-being',
@@ -141,7 +141,7 @@ export function renderSummaryPage(report) {
 	const density = summary.symptoms.length > MAX_REGULAR_SYMPTOM_COUNT ? 'compact' : 'regular';
 	const body =
 		summary.recordedDayCount === 0
-			? markup`<h2>No entries in this period</h2>`
+			? renderHtml`<h2>No entries in this period</h2>`
 			: [
 					renderWarnings(report),
 					renderSymptoms(report),
@@ -149,5 +149,5 @@ export function renderSummaryPage(report) {
 					renderRemark('Medicines', listFirstNames(summary.medications.map(({ name }) => name))),
 					renderRemark('Events', listEventCounts(events)),
 				];
-	return markup`<div class="summary ${density}">${renderHeader(report, 'Symptom report')}${renderFacts(report)}${body}<footer>${LEGEND}</footer></div>`;
+	return renderHtml`<div class="summary ${density}">${renderHeader(report, 'Symptom report')}${renderFacts(report)}${body}<footer>${LEGEND}</footer></div>`;
 }

@@ -1,12 +1,6 @@
 import { lazy } from 'react';
 
-/** Android reports 'denied' for "Ask every time" too, so only `canAskAgain` tells a final refusal. */
-function getPermissionState({ granted, canAskAgain }) {
-	if (granted) {
-		return 'granted';
-	}
-	return canAskAgain ? 'undetermined' : 'denied';
-}
+import { getPermissionState } from '@/services/permissions';
 
 /** expo-camera is evaluated when the patient first opens "Link a centre". */
 export const camera = {

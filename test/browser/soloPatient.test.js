@@ -31,7 +31,7 @@ test('well-being and a severe complaint are there after a restart', async () => 
 	const page = await recordFirstDayAndRestart();
 
 	expect(await getControl(page, 'button', 'Well-being 6').isVisible()).toBe(true);
-	expect(await getControl(page, 'button', 'Nausea, grade 3, Severe, warning').isVisible()).toBe(
+	expect(await getControl(page, 'button', /^Nausea, 3 · Severe, .*warning$/).isVisible()).toBe(
 		true,
 	);
 });
@@ -64,9 +64,9 @@ test('the check-in records well-being and three symptoms in 6 taps from Today', 
 	expect(
 		await entryRows.evaluateAll((rows) => rows.map((row) => row.ariaLabel.slice(0, -7))),
 	).toEqual([
-		'Pain, grade 0, None',
-		'Fatigue, grade 1, Mild',
-		'Nausea, grade 1, Mild',
+		'Pain, 0 · None',
+		'Fatigue, 1 · Mild',
+		'Nausea, 1 · Mild',
 		'Well-being 6, Fairly good',
 	]);
 });

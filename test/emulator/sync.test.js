@@ -23,7 +23,7 @@ const NOW = Date.parse('2027-01-11T19:04:00Z');
 
 afterEach(closePhones);
 
-test('a sync stores the documented format, with 0 as a value and absent fields omitted', async () => {
+test('edge case Zero: a sync stores the documented format, with 0 as a value and absent fields omitted', async () => {
 	const { phone, patientRef } = await createLinkedPhone();
 	await saveEntries(phone, [
 		buildWellbeing({ id: 'wellbeing', score: 0 }),
@@ -49,7 +49,7 @@ test('a sync stores the documented format, with 0 as a value and absent fields o
 	});
 });
 
-test('after deleting an entry and syncing, the server no longer shows it (check 10)', async () => {
+test('acceptance 10: after deleting an entry and syncing, the server no longer shows it', async () => {
 	const { phone, patientRef } = await createLinkedPhone({ entries: buildNotes(1) });
 	await syncEntries(phone);
 	await deleteEntry(phone, 'note-0');

@@ -117,7 +117,7 @@ test('an unreachable sign-in is not mistaken for a revoked link', async () => {
 	expect((await loadSyncStatus(phone)).isRevoked).toBe(false);
 });
 
-test('an entry edited in flight stays pending, and the next sync sends the edit', async () => {
+test('edge case Edit during sync: an entry edited in flight stays pending, and the next sync sends the edit', async () => {
 	const { phone, patientRef } = await createLinkedPhone({ entries: buildNotes(2) });
 	runDuringCommit(phone, () => saveEntries(phone, [buildNote({ id: 'note-0', text: 'Edited' })]));
 

@@ -1,3 +1,4 @@
+import { createFakeCentre } from '@/test/fakes/centre';
 import { createTestServices } from '@/test/fakes/services';
 import { launchApp, screen, tapButton, tapRadio, typeText } from '@/test/support/app';
 import { createDiary, readAllEntries } from '@/test/support/diary';
@@ -12,12 +13,14 @@ async function gradeFever(temperatureText) {
 }
 
 test('acceptance 1: a fresh install reaches an empty Today with an Add prompt and no sign-in', async () => {
-	await launchApp(createTestServices());
+	const centre = createFakeCentre();
+	await launchApp(createTestServices({ centre }));
 
 	await tapButton('Use on my own');
 	await tapButton('Continue');
 
 	expect(screen.getByText(/^Tap Add to record/)).toBeOnTheScreen();
+	expect(centre.calls).toEqual([]);
 });
 
 test('acceptance 2: well-being 7 appears on Today with the current time', async () => {

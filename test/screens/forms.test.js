@@ -10,7 +10,13 @@ import {
 	tapRadio,
 	typeText,
 } from '@/test/support/app';
-import { buildComplaint, buildWellbeing, createDiary, readAllEntries } from '@/test/support/diary';
+import {
+	buildComplaint,
+	buildMedication,
+	buildWellbeing,
+	createDiary,
+	readAllEntries,
+} from '@/test/support/diary';
 
 const TEXT_LABEL = 'Anything to add? (optional)';
 
@@ -109,12 +115,48 @@ test('a search with no match carries its text into Other complaint', async () =>
 
 test('changing the symptom of an entry clears its grade', async () => {
 	await openForm('/', [buildComplaint({ grade: 1 })]);
-	await tapButton(/^Nausea, grade 1/);
+	await tapButton(/^Nausea, 1/);
 
 	await tapButton('Choose a different complaint');
 	await tapButton('Headache, Pain in the head');
 
 	expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+test('a fever temperature survives a change of symptom', async () => {
+	const services = await openForm('/complaint?symptomCode=fever');
+	await typeText(/^Temperature/, '38.6');
+
+	await tapButton('Choose a different complaint');
+	await tapButton('Headache, Pain in the head');
+	await tapRadio(/^1, Mild/);
+	await tapButton('Save');
+
+	expect(await readAllEntries(services)).toMatchObject([
+		{ symptomCode: 'headache', temperatureC: 38.6, warned: true },
+	]);
+});
+
+test('an old entry saves after its unchanged time is confirmed in the picker', async () => {
+	const recordedAt = Date.parse('2026-06-01T11:00:42Z');
+	const services = await openForm('/diary?day=2026-06-01', [buildWellbeing({ recordedAt })]);
+	await tapButton(/^Well-being 7/);
+
+	await chooseTime('2026-06-01T11:00:00Z');
+	await tapButton('Higher score');
+	await tapButton('Save');
+
+	expect(await readAllEntries(services)).toMatchObject([{ score: 8, recordedAt }]);
+});
+
+test('editing the name of a stored medicine keeps its dose', async () => {
+	const services = await openForm('/', [buildMedication({ rxcui: '26225', dose: 8, unit: 'mg' })]);
+	await tapButton(/^Ondansetron/);
+
+	await typeText('Name', 'ondansetron melt');
+	await tapButton('Save');
+
+	expect(await readAllEntries(services)).toMatchObject([{ name: 'ondansetron melt', dose: 8 }]);
 });
 
 test('a complaint form shows the red flag of its symptom', async () => {
@@ -125,12 +167,12 @@ test('a complaint form shows the red flag of its symptom', async () => {
 
 test('correcting a severe grade removes the advice card', async () => {
 	await openForm('/', [buildComplaint({ grade: 3 })]);
-	await tapButton(/^Nausea, grade 3/);
+	await tapButton(/^Nausea, 3/);
 
 	await tapRadio(/^1, Mild/);
 	await tapButton('Save');
 
-	expect(screen.getByRole('button', { name: 'Nausea, grade 1, Mild, 19:04' })).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Nausea, 1 · Mild, 19:04' })).toBeOnTheScreen();
 	expect(screen.queryByText('Have you called your team?')).toBeNull();
 });
 

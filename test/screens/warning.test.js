@@ -1,4 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
 	advanceTime,
@@ -92,6 +93,14 @@ test('a backdated complaint says to call even if it has passed', async () => {
 	await tapButton('Save');
 
 	expect(screen.getByText(/unless they already know, even if it has passed/)).toBeOnTheScreen();
+});
+
+test('the Warning is announced to screen readers', async () => {
+	await saveComplaint({ symptomCode: 'chest_pain', grade: 1 });
+
+	expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+		expect.stringMatching(/^Call 999 now\./),
+	);
 });
 
 test('system back does not close the Warning', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 import { ServicesProvider } from '@/context/ServicesProvider';
 import { FakeDateTimePicker } from '@/test/fakes/DateTimePicker';
@@ -47,8 +47,11 @@ export function tapRadio(name) {
 	return tapControl('radio', name);
 }
 
-export function openTab(name) {
-	return tapControl('tab', name);
+/** On iOS a tab has the role 'button'. The tab bar comes after any button of the same name. */
+export async function openTab(name) {
+	const matches = await screen.findAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
+	fireEvent.press(matches.at(-1));
+	await settleApp();
 }
 
 export async function typeText(label, text) {

@@ -1,5 +1,5 @@
 import { writeEntries } from '@/db/entries';
-import { isExportSuggestionDue } from '@/lib/exportFile';
+import { isExportSuggestionDue } from '@/lib/exportSuggestion';
 import { LINK_CREDENTIAL } from '@/test/fakes/centre';
 import { TEST_NOW } from '@/test/fakes/services';
 import {

@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { IconTile } from '@/components/ui/Icon';
-import { mergeClasses } from '@/components/ui/mergeClasses';
-import { Text } from '@/components/ui/Text';
+import { IconTile } from './Icon';
+import { mergeClasses } from './mergeClasses';
+import { Text } from './Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** A longer title would take three lines in the large size. */
@@ -11,7 +11,7 @@ const MAX_LARGE_TITLE_LENGTH = 20;
 /** Below this window height per unit of font scale, the large size pushes the message out of view. */
 const MIN_REGULAR_HEIGHT = 640;
 
-/** The headline of a step or result in the link and sync sheets. A new `title` is announced. */
+/** The headline of a step or result in a sheet. A new `title` is announced. */
 export function SheetStatus({ icon, tone = 'primary', title, message }) {
 	const { height, fontScale } = useWindowDimensions();
 	const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
