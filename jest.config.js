@@ -49,6 +49,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
 	testTimeout: 60000,
+	maxWorkers: '100%',
 	projects: [
 		createNodeProject('unit', ['<rootDir>/{content,lib,schemas,db,workflows}/**/*.test.js']),
 		createPhoneProject('ios'),

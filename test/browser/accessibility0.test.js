@@ -1,0 +1,3 @@
+import { defineAccessibilityTests } from '@/test/support/accessibilitySuite';
+
+defineAccessibilityTests(0);
