@@ -17,8 +17,8 @@ const KINDS = {
 	error: { icon: CircleAlert, durationMs: 8000 },
 };
 
-/** Clears the tab bar and the Add button. */
-const BOTTOM_OFFSET = 144;
+/** Clears the Add button, and a footer of three buttons. */
+const BOTTOM_OFFSET = 204;
 
 /** Opened through `showToast` of `useOverlayActions`. It never intercepts a touch. */
 export function Toast({ toast }) {
