@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { useCurrentDay } from './useCurrentDay';
+import { useCurrentDay } from './useClock';
 import { useResumeCount } from './useResumeCount';
 
 /** Refetches all mounted queries on resume and at midnight, since their results depend on the time. */

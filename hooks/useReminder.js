@@ -7,7 +7,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { applyReminderPlan, loadReminderPlan, switchReminder } from '@/workflows/reminders';
 
 import { useChangeErrorToast } from './useChangeErrorToast';
-import { useCurrentDay } from './useCurrentDay';
+import { useCurrentDay } from './useClock';
 import { useResumeCount } from './useResumeCount';
 import { useWorkflowMutation, useWorkflowQuery } from './useWorkflow';
 

@@ -55,6 +55,11 @@ function findAdviceReasons(entries, now) {
 	return Object.entries({
 		warning: complaints.filter(isWarningEntry),
 		temperature: complaints.filter(({ temperatureC }) => isBorderlineTemperature(temperatureC)),
+		// A fever that has fallen, perhaps after paracetamol, has a grade but a normal reading.
+		fallenFever: complaints.filter(
+			(complaint) =>
+				complaint.symptomCode === 'fever' && complaint.grade >= 1 && !isWarningEntry(complaint),
+		),
 		lowScore: filterEntries(recentEntries, 'wellbeing').filter(({ score }) => score <= LOW_SCORE),
 		fall: filterEntries(recentEntries, 'event').filter(({ type }) => type === 'fall'),
 		moderateComplaints: findModerateComplaints(acuteComplaints),

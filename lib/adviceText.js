@@ -21,6 +21,11 @@ export function getAdviceText({ kind, entries }, temperatureUnit) {
 				title: 'Call your team now',
 				reason: `Your temperature was ${formatTemperature(entries[0].temperatureC, temperatureUnit)}. During treatment, this can be an early sign of infection.`,
 			};
+		case 'fallenFever':
+			return {
+				title: 'Call your team now',
+				reason: 'You recorded a fever. It needs a call even if your temperature has come down.',
+			};
 		case 'lowScore':
 			return {
 				title: 'Take your temperature, and call now if you feel unwell',

@@ -39,10 +39,11 @@ export function getNextUpdatedAt(previousUpdatedAt, now) {
 }
 
 /**
- * Returns the default time of a new entry: `now`, or the last minute of `day` if that is earlier.
+ * Returns the default time of a new entry: the last minute of `day` if that is before today, or
+ * else `null`, which follows the clock.
  * An entry added to yesterday thereby counts as within the 24 hours that the advice reads.
  */
 export function getInitialEntryTime(day, now) {
 	const isEarlierDay = day < getDay(now) && !Number.isNaN(parseDay(day).getTime());
-	return isEarlierDay ? getLastMinute(day) : now.getTime();
+	return isEarlierDay ? getLastMinute(day) : null;
 }

@@ -27,18 +27,26 @@ function getHighestTemperatures(complaints) {
 	);
 }
 
+/** Orders by grade, then temperature, then time, worst and latest first. */
+function compareComplaints(first, second) {
+	return (
+		second.grade - first.grade ||
+		(second.temperatureC ?? 0) - (first.temperatureC ?? 0) ||
+		second.recordedAt - first.recordedAt
+	);
+}
+
 function summarizeSymptom(code, complaints, period) {
 	const series = buildGradeSeries(complaints, period);
 	const points = listRecordedPoints(series);
-	const worstGrade = Math.max(...points.map(({ value }) => value));
+	const [worstComplaint] = [...complaints].sort(compareComplaints);
 	const warnings = complaints.filter(isWarningEntry);
 	return {
 		code,
 		name: getSymptom(code).name,
 		series,
-		worstGrade,
-		/** The latest day at `worstGrade`. */
-		worstDay: points.filter(({ value }) => value === worstGrade).at(-1).day,
+		worstGrade: worstComplaint.grade,
+		worstDay: getDay(worstComplaint.recordedAt),
 		gradeSum: sumValues(points),
 		dayCountsByGrade: GRADE_LABELS.map(
 			(_label, grade) => points.filter(({ value }) => value === grade).length,
@@ -55,6 +63,7 @@ function compareNames(first, second) {
 
 function compareSymptoms(first, second) {
 	return (
+		Math.sign(second.warningCount) - Math.sign(first.warningCount) ||
 		second.worstGrade - first.worstGrade ||
 		second.warningDays.length - first.warningDays.length ||
 		second.gradeSum - first.gradeSum ||

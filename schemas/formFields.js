@@ -34,16 +34,24 @@ export function createChoiceField(requiredMessage) {
 	return z.any().refine((value) => value !== null, requiredMessage);
 }
 
-/** Epoch milliseconds. An edited entry's unchanged `storedTime` passes at any age. */
+/**
+ * Epoch milliseconds. `null` is a time that the patient has not set, and reads as `now`, however
+ * long the form was open. An edited entry's unchanged `storedTime` passes at any age.
+ */
 export function createTimeField({ now, storedTime }) {
-	return z.number().superRefine((time, context) => {
-		if (time === storedTime) {
-			return;
-		}
-		if (time > now) {
-			rejectField(context, 'This time is in the future. Choose now or an earlier time.');
-		} else if (differenceInCalendarDays(now, time) > MAX_BACKDATE_DAYS) {
-			rejectField(context, `Choose a date within the last ${MAX_BACKDATE_DAYS} days.`);
-		}
-	});
+	return z
+		.number()
+		.nullable()
+		.transform((time, context) => {
+			if (time === null || time === storedTime) {
+				return time ?? now.getTime();
+			}
+			if (time > now) {
+				return rejectField(context, 'This time is in the future. Choose now or an earlier time.');
+			}
+			if (differenceInCalendarDays(now, time) > MAX_BACKDATE_DAYS) {
+				return rejectField(context, `Choose a date within the last ${MAX_BACKDATE_DAYS} days.`);
+			}
+			return time;
+		});
 }

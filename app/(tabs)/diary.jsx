@@ -8,7 +8,7 @@ import { AddButton } from '@/components/entries/AddButton';
 import { SectionTitle } from '@/components/ui/Card';
 import { FLOATING_BUTTON_CLEARANCE, ScreenFrame } from '@/components/ui/Screen';
 import { ErrorState, QueryContent, Skeleton } from '@/components/ui/States';
-import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useCurrentDay } from '@/hooks/useClock';
 import { useDiaryDayQuery, useMonthSummariesQuery, useSelectedDay } from '@/hooks/useDiary';
 import { canAddEntryOn, getMonth } from '@/lib/calendar';
 import { parseDay } from '@/lib/days';

@@ -11,7 +11,7 @@ import { TopicLinks } from '@/components/today/TopicLinks';
 import { Button } from '@/components/ui/Button';
 import { ScreenHeader, TabScreen } from '@/components/ui/Screen';
 import { QueryContent } from '@/components/ui/States';
-import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useCurrentDay } from '@/hooks/useClock';
 import { useTodayQuery } from '@/hooks/useEntries';
 import { parseDay } from '@/lib/days';
 import { formatLongDate } from '@/lib/format';

@@ -8,7 +8,6 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { TimeField } from '@/components/form/TimeField';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
-import { useServices } from '@/context/ServicesProvider';
 import { useSettings } from '@/context/SettingsContext';
 import { useDeferredItems } from '@/hooks/useDeferredItems';
 import { useSaveEntries } from '@/hooks/useEntries';
@@ -33,20 +32,15 @@ function Notes() {
 }
 
 export function CheckInForm({ recentComplaints, yesterdayTime }) {
-	const { clock } = useServices();
 	const { temperatureUnit } = useSettings().profile;
 	const saveMutation = useSaveEntries();
 	const [isPicking, setIsPicking] = useState(false);
 	const [pickedIndex, setPickedIndex] = useState(null);
-	const [defaultValues] = useState(() => ({
+	const form = useSchemaForm((now) => createCheckInFormSchema({ now, temperatureUnit }), {
 		score: null,
 		rows: getCheckInSymptomCodes(recentComplaints).map(createCheckInRow),
-		recordedAt: clock.getNow().getTime(),
-	}));
-	const form = useSchemaForm(
-		(now) => createCheckInFormSchema({ now, temperatureUnit }),
-		defaultValues,
-	);
+		recordedAt: null,
+	});
 	const { fields: rows, append } = useFieldArray({ control: form.control, name: 'rows' });
 	const renderedRows = useDeferredItems(rows, INITIAL_ROW_COUNT);
 

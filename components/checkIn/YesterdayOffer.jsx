@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 /** Offers to move the check-in to `yesterdayTime`, until its time is that or earlier. */
 export function YesterdayOffer({ yesterdayTime }) {
 	const { field } = useController({ name: 'recordedAt' });
-	if (field.value <= yesterdayTime) {
+	if (field.value !== null && field.value <= yesterdayTime) {
 		return null;
 	}
 	return (

@@ -24,6 +24,7 @@ export function TemperatureField({ name }) {
 			name={name}
 			label={`Temperature in °${temperatureUnit} (optional)`}
 			inputMode="decimal"
+			placeholder="The highest you measured"
 			trailing={
 				<Text color="mutedForeground" className="pr-4">
 					°{temperatureUnit}

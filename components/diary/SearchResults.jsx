@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, QueryContent } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useCurrentDay } from '@/hooks/useClock';
 import { useDiarySearchQuery } from '@/hooks/useDiary';
 import { parseDay } from '@/lib/days';
 import { getExcerpt } from '@/lib/diarySearch';

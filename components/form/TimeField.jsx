@@ -6,26 +6,25 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
-import { useServices } from '@/context/ServicesProvider';
-import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useNow } from '@/hooks/useClock';
 import { formatRelativeDateTime } from '@/lib/format';
 import { MAX_BACKDATE_DAYS } from '@/lib/limits';
 
 import { FieldError } from './FieldError';
 import { PickerRow } from './PickerRow';
 
-/** The "When" row for the field `name`, whose value is in epoch milliseconds. */
+/** The "When" row for the field `name`, whose value is epoch milliseconds, or `null` for now. */
 export function TimeField({ name }) {
 	const { field, fieldState, formState } = useController({ name });
-	// At midnight, "Today, 23:58" must become "Yesterday, 23:58".
-	useCurrentDay();
-	const now = useServices().clock.getNow();
+	const now = useNow();
+	const time = field.value ?? now.getTime();
 	const earliestTime = startOfDay(subDays(now, MAX_BACKDATE_DAYS)).getTime();
 
 	function changeTime(date) {
 		// A picker drops the seconds, which must not turn the initial time into a changed one.
 		const initialTime = formState.defaultValues[name];
-		field.onChange(isSameMinute(date, initialTime) ? initialTime : startOfMinute(date).getTime());
+		const isUnchanged = initialTime !== null && isSameMinute(date, initialTime);
+		field.onChange(isUnchanged ? initialTime : startOfMinute(date).getTime());
 	}
 
 	return (
@@ -34,12 +33,12 @@ export function TimeField({ name }) {
 				<PickerRow
 					title="When"
 					tone="note"
-					valueText={formatRelativeDateTime(field.value, now)}
+					valueText={formatRelativeDateTime(time, now)}
 					mode="datetime"
-					value={new Date(field.value)}
+					value={new Date(time)}
 					// The bounds include the current value, or the picker would move an old entry.
-					minimumDate={new Date(Math.min(earliestTime, field.value))}
-					maximumDate={new Date(Math.max(now.getTime(), field.value))}
+					minimumDate={new Date(Math.min(earliestTime, time))}
+					maximumDate={new Date(Math.max(now.getTime(), time))}
 					onChange={changeTime}
 				/>
 			</RowGroup>

@@ -30,7 +30,7 @@ function RestoreResult({ summary, isLinked, onDone }) {
 			title="Your diary is restored"
 			message={
 				summary.isFreshInstall && !isLinked
-					? 'A link to a centre is not part of an export. If you had one, ask your centre for a new code.'
+					? 'A centre’s link and phone numbers are not part of an export. If you had them, ask for a new code, and add your team’s number until then.'
 					: 'You can find the entries in the Diary.'
 			}
 			footer={<Button label={summary.isFreshInstall ? 'Continue' : 'Done'} onPress={onDone} />}

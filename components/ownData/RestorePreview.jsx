@@ -3,7 +3,7 @@ import { Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Page, ScreenHeader } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useCurrentDay } from '@/hooks/useClock';
 import { parseDay } from '@/lib/days';
 import { formatRelativeDateTime } from '@/lib/format';
 import { hasChanges } from '@/lib/restoreMerge';

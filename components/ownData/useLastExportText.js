@@ -1,5 +1,5 @@
 import { useSettings } from '@/context/SettingsContext';
-import { useCurrentDay } from '@/hooks/useCurrentDay';
+import { useCurrentDay } from '@/hooks/useClock';
 import { parseDay } from '@/lib/days';
 import { formatRelativeDateTime } from '@/lib/format';
 

@@ -8,6 +8,8 @@ import { useChangeSettings } from '@/hooks/useStoredSettings';
 import { getAdviceText } from '@/lib/adviceText';
 import { getHighestWarningLevel } from '@/lib/warning';
 
+const URGENT_KINDS = ['warning', 'temperature', 'fallenFever'];
+
 export function AdviceCard({ advice }) {
 	const { temperatureUnit } = useSettings().profile;
 	const { firstContact } = useContacts();
@@ -15,7 +17,7 @@ export function AdviceCard({ advice }) {
 	const { title, reason } = getAdviceText(advice, temperatureUnit);
 	const isWarning = advice.kind === 'warning';
 	const isEmergency = isWarning && getHighestWarningLevel(advice.entries) === 'emergency';
-	const tone = isWarning || advice.kind === 'temperature' ? 'destructive' : 'complaint';
+	const tone = URGENT_KINDS.includes(advice.kind) ? 'destructive' : 'complaint';
 
 	return (
 		<Notice tone={tone} title={title} message={reason}>

@@ -2,8 +2,7 @@ import { createContext, useCallback, useContext, useRef } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-/** The distance from the top of the viewport at which a revealed view comes to rest. */
-const REVEAL_OFFSET = 140;
+const REVEAL_MARGIN = 12;
 
 const RevealContext = createContext(null);
 
@@ -17,26 +16,36 @@ export function SheetScrollView({ keyboardOffset, bottomPadding, children }) {
 	const scrollViewRef = useRef(null);
 	const contentRef = useRef(null);
 
+	const viewportRef = useRef(null);
+
+	// The view ends at the bottom of the viewport, so that a message has its whole field above it.
 	const revealView = useCallback((view) => {
-		view.measureLayout(contentRef.current, (_left, top) =>
-			scrollViewRef.current?.scrollTo({ y: Math.max(0, top - REVEAL_OFFSET) }),
-		);
+		viewportRef.current.measure((_x, _y, _width, viewportHeight) => {
+			if (contentRef.current) {
+				view.measureLayout(contentRef.current, (_left, top, _viewWidth, height) => {
+					const bottomOffset = top + height + REVEAL_MARGIN - viewportHeight;
+					scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(top, bottomOffset)) });
+				});
+			}
+		});
 	}, []);
 
 	return (
-		<KeyboardAwareScrollView
-			ref={scrollViewRef}
-			bottomOffset={keyboardOffset}
-			keyboardShouldPersistTaps="handled"
-		>
-			<View
-				ref={contentRef}
-				collapsable={false}
-				className="gap-3 px-4 pt-1"
-				style={{ paddingBottom: bottomPadding }}
+		<View ref={viewportRef} collapsable={false} className="shrink grow">
+			<KeyboardAwareScrollView
+				ref={scrollViewRef}
+				bottomOffset={keyboardOffset}
+				keyboardShouldPersistTaps="handled"
 			>
-				<RevealContext value={revealView}>{children}</RevealContext>
-			</View>
-		</KeyboardAwareScrollView>
+				<View
+					ref={contentRef}
+					collapsable={false}
+					className="gap-3 px-4 pt-1"
+					style={{ paddingBottom: bottomPadding }}
+				>
+					<RevealContext value={revealView}>{children}</RevealContext>
+				</View>
+			</KeyboardAwareScrollView>
+		</View>
 	);
 }

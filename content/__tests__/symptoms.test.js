@@ -94,7 +94,7 @@ describe('thresholds', () => {
 	});
 
 	test.each([
-		['fever', 'above 40.0 °C'],
+		['fever', 'above 40.0\u00A0°C'],
 		['vomiting', 'coffee grounds'],
 		['dyspnoea', 'at rest'],
 		['dyspnoea', 'suddenly'],

@@ -110,7 +110,7 @@ describe('topic body', () => {
 
 describe('when to call', () => {
 	test('includes both temperature limits in °C and °F in every topic', () => {
-		const limits = '37.5 °C (99.5 °F) or more, or below 36.0 °C (96.8 °F)';
+		const limits = '37.5\u00A0°C (99.5\u00A0°F) or more, or below 36.0\u00A0°C (96.8\u00A0°F)';
 
 		expect(findTopicIds((topic) => !getSectionText(topic, CALL_HEADING).includes(limits))).toEqual(
 			[],
@@ -139,7 +139,7 @@ describe('when to call', () => {
 	});
 
 	test.each([
-		['fever', 'above 40.0 °C (104.0 °F)'],
+		['fever', 'above 40.0\u00A0°C (104.0\u00A0°F)'],
 		['chest_pain', 'any new or unexplained chest pain'],
 		['dyspnoea', 'breathless at rest'],
 		['epistaxis', '10 minutes'],

@@ -25,7 +25,7 @@ export const fever = {
 
 ## Call the emergency number if
 
-- your temperature is above 40.0 °C (104.0 °F)
+- your temperature is above 40.0\u00A0°C (104.0\u00A0°F)
 - you are confused, hard to wake, faint or breathless
 - you have a rash that does not fade when you press a glass on it
 

@@ -18,7 +18,7 @@ export const hotFlushes = {
 
 ## Call the emergency number if
 
-- your temperature is above 40.0 °C (104.0 °F)
+- your temperature is above 40.0\u00A0°C (104.0\u00A0°F)
 - you faint or become very confused
 
 ## Call your team now if

@@ -42,6 +42,10 @@ test.each([
 	expect(adviseOn([buildWellbeing({ score })])?.kind).toBe(expectedKind);
 });
 
+test('fever at grade 1 with a normal reading gives advice', () => {
+	expect(adviseOn([{ ...buildFever(37.2), grade: 1 }]).kind).toBe('fallenFever');
+});
+
 test('a fall gives advice', () => {
 	expect(adviseOn([buildEvent({ type: 'fall' })]).kind).toBe('fall');
 });

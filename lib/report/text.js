@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { getEntryTime } from '@/lib/entries';
 import { GRADE_LABELS } from '@/lib/labels';
 import { getSymptom, OTHER_SYMPTOM_CODE } from '@/lib/symptoms';
+import { getWarningLevel } from '@/lib/warning';
 
 export const WARNING_MARK = '▲';
 
@@ -11,9 +12,12 @@ export function getRangeMark(symptomCode, grade) {
 	return grade > getSymptom(symptomCode).ctcaeMaxGrade ? '*' : '';
 }
 
-/** "Grade 3, severe", "Grade 4*, very severe" */
-export function formatComplaintGrade({ symptomCode, grade }) {
-	return `Grade ${grade}${getRangeMark(symptomCode, grade)}, ${GRADE_LABELS[grade].toLowerCase()}`;
+/** "Grade 3, severe", "Grade 4*, very severe". A warning is never called mild or moderate. */
+export function formatComplaintGrade(complaint) {
+	const { symptomCode, grade } = complaint;
+	const gradeText = `Grade ${grade}${getRangeMark(symptomCode, grade)}`;
+	const isUnderstated = grade < 3 && getWarningLevel(complaint) !== 'none';
+	return isUnderstated ? gradeText : `${gradeText}, ${GRADE_LABELS[grade].toLowerCase()}`;
 }
 
 /** "Sat 9 Jan, 16:45" */

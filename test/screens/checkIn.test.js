@@ -57,6 +57,18 @@ test('a row shows its red flag once it is graded above 0', async () => {
 	expect(screen.getByText(/^Call your team now if .*immunotherapy/)).toBeOnTheScreen();
 });
 
+test('a check-in that was left open saves the time of the tap on Save', async () => {
+	const services = await openCheckIn();
+	services.clock.setNow('2027-01-12T20:00:00Z');
+
+	await tapRadio(/^Nausea 1/);
+	await tapButton('Save check-in');
+
+	expect(await readAllEntries(services)).toMatchObject([
+		{ recordedAt: Date.parse('2027-01-12T20:00:00Z') },
+	]);
+});
+
 test('after midnight the check-in can be recorded for yesterday', async () => {
 	const services = await openCheckIn('2027-01-12T01:20:00Z');
 

@@ -1,6 +1,7 @@
 import { createDevServices } from '@/dev/createDevServices';
 import { launcher } from '@/services/launcher';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
 jest.mock('expo-sqlite', () => ({}));
 

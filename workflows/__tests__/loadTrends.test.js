@@ -22,7 +22,7 @@ test('the period starts at midnight of its first day', async () => {
 	expect(summary.symptoms.map(({ code }) => code)).toEqual(['cough']);
 });
 
-test('symptoms are sorted by worst grade, then by warnings, then by the sum of grades', async () => {
+test('symptoms are sorted warned first, then by worst grade, then by the sum of grades', async () => {
 	const summary = await loadWeek([
 		buildComplaint({ symptomCode: 'anxiety', grade: 1 }),
 		buildComplaint({ symptomCode: 'nausea', grade: 1 }),
@@ -31,7 +31,17 @@ test('symptoms are sorted by worst grade, then by warnings, then by the sum of g
 		buildComplaint({ symptomCode: 'pain', grade: 2 }),
 	]);
 
-	expect(summary.symptoms.map(({ code }) => code)).toEqual(['pain', 'fever', 'nausea', 'anxiety']);
+	expect(summary.symptoms.map(({ code }) => code)).toEqual(['fever', 'pain', 'nausea', 'anxiety']);
+});
+
+test('of two fevers at one grade, the worst day has the higher temperature', async () => {
+	const fever = { symptomCode: 'fever', grade: 1 };
+	const summary = await loadWeek([
+		buildComplaint({ ...fever, temperatureC: 38.9, recordedAt: getTimeDaysAgo(3) }),
+		buildComplaint({ ...fever, temperatureC: 37.2 }),
+	]);
+
+	expect(summary.symptoms[0].worstDay).toBe('2027-01-08');
 });
 
 test('a day counts once, at its highest grade, and the worst day is the latest', async () => {

@@ -90,7 +90,7 @@ test('an old emergency stays on page one among many later warnings', async () =>
 
 	const { summary, details } = await loadPages({ entries });
 
-	expect(summary).toContain('Tue 22 Dec, 19:04 Chest pain Grade 1, mild Emergency');
+	expect(summary).toContain('Tue 22 Dec, 19:04 Chest pain Grade 1 Emergency');
 	expect(details.match(/Call team|Emergency/g)).toHaveLength(9);
 });
 
@@ -128,7 +128,7 @@ test('temperatures are printed in the patient’s unit', async () => {
 
 	const { details } = await loadPages({ entries, settings: { profile: { temperatureUnit: 'F' } } });
 
-	expect(details).toContain('Mon 11 Jan, 19:04 100.4 °F Fever: grade 1, mild ▲ Warning');
+	expect(details).toContain('Mon 11 Jan, 19:04 100.4 °F Fever: grade 1 ▲ Warning');
 });
 
 test('a medicine is listed with its doses, and a missing dose is not printed as 0', async () => {

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -20,4 +21,11 @@ function subscribeToClock(onTick) {
 export function useCurrentDay() {
 	const { clock } = useServices();
 	return useSyncExternalStore(subscribeToClock, () => getDay(clock.getNow()));
+}
+
+/** Returns the current time as a `Date`, and renders again when the minute changes. */
+export function useNow() {
+	const { clock } = useServices();
+	useSyncExternalStore(subscribeToClock, () => startOfMinute(clock.getNow()).getTime());
+	return clock.getNow();
 }
