@@ -48,7 +48,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-	testTimeout: 60000,
+	// With an empty cache, the first screen test also pays for transforming React Native.
+	testTimeout: 180000,
 	maxWorkers: '100%',
 	projects: [
 		createNodeProject('unit', ['<rootDir>/{content,lib,schemas,db,workflows}/**/*.test.js']),

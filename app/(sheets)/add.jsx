@@ -6,7 +6,6 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesProvider';
-import { getDay } from '@/lib/days';
 import { getInitialEntryTime } from '@/lib/entries';
 import { formatLongDate } from '@/lib/format';
 import { ENTRY_TYPE_LABELS } from '@/lib/labels';
@@ -25,7 +24,7 @@ export default function AddSheet() {
 	const initialTime = getInitialEntryTime(params.day, now);
 	return (
 		<Sheet title="What would you like to add?" isCompact>
-			{getDay(initialTime) !== getDay(now) && (
+			{initialTime !== null && (
 				<Text variant="label" color="primary" className="text-center">
 					For {formatLongDate(initialTime, now)}
 				</Text>

@@ -39,6 +39,15 @@ test('edge case Midnight: Today shows the new day after a resume at 07:00', asyn
 	expect(screen.getByText(/^Nothing recorded today/)).toBeOnTheScreen();
 });
 
+test('the Add sheet names no date when it is opened from Today', async () => {
+	await openToday();
+
+	await tapButton('Add');
+
+	expect(screen.getByText('What would you like to add?')).toBeOnTheScreen();
+	expect(screen.queryByText(/^For /)).toBeNull();
+});
+
 test('a fall advises the emergency number after a blow to the head', async () => {
 	await openToday({ entries: [buildEvent({ type: 'fall' })] });
 
