@@ -40,9 +40,9 @@ function EntryRowContent({ entry }) {
 	// The label starts with the visible words in their order, so that voice control can name the row.
 	const labelParts = [
 		title,
+		time,
 		isComplaint && formatGrade(entry.grade),
 		detail,
-		time,
 		isWarning && 'warning',
 		syncMark?.label,
 	];
@@ -55,20 +55,25 @@ function EntryRowContent({ entry }) {
 			onPress={() => router.navigate({ pathname: `/${entry.entryType}`, params: { id: entry.id } })}
 		>
 			<IconTile icon={getEntryIcon(entry)} tone={ENTRY_APPEARANCE[entry.entryType].tone} />
-			{/* The time wraps below the text when large type makes it wider than a third of the row. */}
-			<View className="flex-1 flex-row flex-wrap gap-x-3">
-				<View className="shrink grow basis-2/3 gap-0.5 self-center">
-					<Text variant="strong">{title}</Text>
-					{isComplaint && <GradeBadge grade={entry.grade} isWarning={isWarning} />}
-					{detail !== '' && (
-						<Text variant="secondary" numberOfLines={3}>
-							{detail}
-						</Text>
-					)}
-				</View>
-				<View className="items-end gap-1 pt-0.5">
+			<View className="flex-1 gap-0.5">
+				<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+					<Text variant="strong" className="shrink grow basis-2/3">
+						{title}
+					</Text>
 					<Text variant="secondary">{time}</Text>
-					{syncMark && <Icon icon={syncMark.icon} color={syncMark.color} size={17} />}
+				</View>
+				<View className="flex-row gap-3">
+					<View className="flex-1 gap-0.5">
+						{isComplaint && <GradeBadge grade={entry.grade} isWarning={isWarning} />}
+						{detail !== '' && (
+							<Text variant="secondary" numberOfLines={3}>
+								{detail}
+							</Text>
+						)}
+					</View>
+					{syncMark && (
+						<Icon icon={syncMark.icon} color={syncMark.color} size={17} className="pt-0.5" />
+					)}
 				</View>
 			</View>
 		</Touchable>

@@ -21,8 +21,8 @@ test('a medicine is repeated with its dose in 4 taps from Today', async () => {
 		await tapButton(page, name);
 	}
 
-	expect(await getControl(page, 'button', /^Ondansetron, 8/).getAttribute('aria-label')).toMatch(
-		/^Ondansetron, 8 mg, 19:0\d$/,
+	expect(await getControl(page, 'button', /^Ondansetron, 19/).getAttribute('aria-label')).toMatch(
+		/^Ondansetron, 19:0\d, 8 mg$/,
 	);
 	expect(page.errors).toEqual([]);
 });
@@ -48,10 +48,10 @@ test('edge case Travel: a note from a Los Angeles evening is edited in Tokyo', a
 	await openTab(page, 'Diary');
 	await tapButton(page, 'Monday 11 January');
 
-	await tapButton(page, 'Note, Packing, 13:00');
+	await tapButton(page, 'Note, 13:00, Packing');
 	await typeText(page, 'Your note', 'Landed');
 	await tapButton(page, 'Save');
-	await getControl(page, 'button', 'Note, Landed, 13:00').waitFor();
+	await getControl(page, 'button', 'Note, 13:00, Landed').waitFor();
 
 	expect(await getSelectedDayLabel(page)).toBe('Monday 11 January, 1 entry, selected');
 });

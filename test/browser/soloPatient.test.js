@@ -31,7 +31,7 @@ test('well-being and a severe complaint are there after a restart', async () => 
 	const page = await recordFirstDayAndRestart();
 
 	expect(await getControl(page, 'button', 'Well-being 6').isVisible()).toBe(true);
-	expect(await getControl(page, 'button', /^Nausea, 3 · Severe, .*warning$/).isVisible()).toBe(
+	expect(await getControl(page, 'button', /^Nausea, .*3 · Severe, warning$/).isVisible()).toBe(
 		true,
 	);
 });
@@ -60,9 +60,9 @@ test('the check-in records well-being and three symptoms in 6 taps from Today', 
 
 	await waitForText(page, 'Today’s entries');
 	await page.getByRole('dialog').waitFor({ state: 'detached' });
-	const entryRows = page.getByRole('button', { name: /, 19:0\d$/ });
+	const entryRows = page.getByRole('button', { name: /, 19:0\d, / });
 	expect(
-		await entryRows.evaluateAll((rows) => rows.map((row) => row.ariaLabel.slice(0, -7))),
+		await entryRows.evaluateAll((rows) => rows.map((row) => row.ariaLabel.replace(/, 19:0\d/, ''))),
 	).toEqual([
 		'Pain, 0 · None',
 		'Fatigue, 1 · Mild',

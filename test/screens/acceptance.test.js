@@ -32,7 +32,7 @@ test('acceptance 2: well-being 7 appears on Today with the current time', async 
 	await tapButton('Higher score');
 	await tapButton('Save');
 
-	expect(screen.getByRole('button', { name: 'Well-being 7, Good, 19:04' })).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Well-being 7, 19:04, Good' })).toBeOnTheScreen();
 });
 
 test('acceptance 3: nausea grade 3 shows the Warning and is saved with warned true', async () => {

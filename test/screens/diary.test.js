@@ -92,7 +92,7 @@ test('Add records on the selected day, which stays selected', async () => {
 	await tapButton('Save');
 
 	expect(getSelectedDayLabel()).toBe('Saturday 9 January, 1 entry, selected');
-	expect(getButton('Note, Slept badly, 23:59')).toBeOnTheScreen();
+	expect(getButton('Note, 23:59, Slept badly')).toBeOnTheScreen();
 });
 
 test('a day beyond the 90-day limit says so and has no Add button', async () => {

@@ -115,7 +115,7 @@ test('a search with no match carries its text into Other complaint', async () =>
 
 test('changing the symptom of an entry clears its grade', async () => {
 	await openForm('/', [buildComplaint({ grade: 1 })]);
-	await tapButton(/^Nausea, 1/);
+	await tapButton(/^Nausea, 19:04/);
 
 	await tapButton('Choose a different complaint');
 	await tapButton('Headache, Pain in the head');
@@ -167,12 +167,12 @@ test('a complaint form shows the red flag of its symptom', async () => {
 
 test('correcting a severe grade removes the advice card', async () => {
 	await openForm('/', [buildComplaint({ grade: 3 })]);
-	await tapButton(/^Nausea, 3/);
+	await tapButton(/^Nausea, 19:04/);
 
 	await tapRadio(/^1, Mild/);
 	await tapButton('Save');
 
-	expect(screen.getByRole('button', { name: 'Nausea, 1 · Mild, 19:04' })).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Nausea, 19:04, 1 · Mild' })).toBeOnTheScreen();
 	expect(screen.queryByText('Have you called your team?')).toBeNull();
 });
 

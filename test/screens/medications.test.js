@@ -40,7 +40,7 @@ test('acceptance 7: "metoclo" suggests metoclopramide, which is saved with rxcui
 		dose: 7.5,
 		unit: 'mg',
 	});
-	expect(screen.getByRole('button', { name: 'Metoclopramide, 7.5 mg, 19:04' })).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Metoclopramide, 19:04, 7.5 mg' })).toBeOnTheScreen();
 });
 
 test('acceptance 7: free text is saved without an rxcui', async () => {

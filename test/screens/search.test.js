@@ -31,7 +31,7 @@ test('a result that is shown as an excerpt opens with its whole text', async () 
 	await openSearch([buildNote({ text })]);
 	await typeText('Search your diary', 'malaga');
 
-	await tapButton('Note, …word word word Málaga, 19:04');
+	await tapButton('Note, 19:04, …word word word Málaga');
 
 	expect(screen.getByLabelText('Your note')).toHaveDisplayValue(text);
 });

@@ -65,7 +65,7 @@ test('acceptance 12: Unlink hides sync and the centre’s contacts, and keeps th
 	await openTab('Today');
 
 	expect(screen.queryByRole('button', { name: /^Sync/ })).toBeNull();
-	expect(screen.getByRole('button', { name: 'Well-being 7, Good, 19:04' })).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Well-being 7, 19:04, Good' })).toBeOnTheScreen();
 	await tapButton('Get help');
 	expect(screen.queryByText(/24-hour helpline/)).toBeNull();
 });

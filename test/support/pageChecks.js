@@ -1,10 +1,10 @@
-import { source as axeSource } from 'axe-core';
-
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Returns one line for each element that breaks a WCAG 2.2 A or AA rule. */
 export async function findWcagViolations(page) {
-	await page.evaluate(`if (!window.axe) { ${axeSource} }`);
+	if (!(await page.evaluate('Boolean(window.axe)'))) {
+		await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+	}
 	const { violations } = await page.evaluate(
 		(tags) => window.axe.run({ runOnly: tags, resultTypes: ['violations'] }),
 		WCAG_TAGS,

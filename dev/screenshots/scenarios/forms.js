@@ -75,7 +75,7 @@ export const scenarios = [
 		name: 'complaint-delete',
 		diary: TREATMENT_DIARY,
 		async act(page) {
-			await tapButton(page, 'Nausea, 2 · Moderate');
+			await tapButton(page, 'Nausea, 14:20');
 			await tapButton(page, 'Delete entry');
 		},
 		expectedText: 'Delete this entry?',
