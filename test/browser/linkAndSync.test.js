@@ -44,6 +44,7 @@ beforeAll(async () => {
 	preview = await startPreview({
 		browserArguments: [
 			'--use-fake-device-for-media-stream',
+			'--use-fake-ui-for-media-stream',
 			`--use-file-for-fake-video-capture=${await writeCameraFile(linkCode.code)}`,
 		],
 	});

@@ -20,7 +20,9 @@ async function recordFirstDayAndRestart() {
 	await tapRadio(page, '3, Severe');
 	await tapButton(page, 'Save');
 	await tapButton(page, 'Understood');
-	await waitForText(page, 'Have you called your team?');
+	await tapButton(page, 'I have called');
+	// Writes are queued, so once the card has gone, "Understood" is stored too.
+	await page.getByText('Have you called your team?').waitFor({ state: 'detached' });
 
 	await page.reload();
 	await waitForText(page, 'Today’s entries');
