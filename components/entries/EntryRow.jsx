@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getScoreIcon } from '@/components/wellbeing/scoreIcons';
 import { useSettings } from '@/context/SettingsContext';
+import { useResumeCount } from '@/hooks/useResumeCount';
 import { getEntryTime } from '@/lib/entries';
 import { getEntryDetail, getEntryTitle } from '@/lib/entryText';
 import { formatClockTime } from '@/lib/format';
@@ -31,6 +32,8 @@ function getEntryIcon(entry) {
 
 function EntryRowContent({ entry }) {
 	const { profile, centreLink } = useSettings();
+	// The time zone, and so the clock time, can change while the app is in the background.
+	useResumeCount();
 	const title = getEntryTitle(entry, profile.temperatureUnit);
 	const detail = getEntryDetail(entry);
 	const time = formatClockTime(getEntryTime(entry));
@@ -57,7 +60,7 @@ function EntryRowContent({ entry }) {
 			<IconTile icon={getEntryIcon(entry)} tone={ENTRY_APPEARANCE[entry.entryType].tone} />
 			<View className="flex-1 gap-0.5">
 				<View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-					<Text variant="strong" className="shrink grow basis-2/3">
+					<Text variant="strong" className="min-w-0 shrink grow basis-2/3">
 						{title}
 					</Text>
 					<Text variant="secondary">{time}</Text>
