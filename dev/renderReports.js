@@ -21,10 +21,10 @@ function buildSettings(displayName) {
 	return { centreLink: CENTRE_LINK, profile: { displayName } };
 }
 
-const TYPICAL_DIARY = { sample: 'treatment', settings: buildSettings('Margaret Ellis') };
+const TYPICAL_DIARY = { sample: 'treatment', settings: buildSettings('Sample Patient') };
 const FULL_DIARY = {
 	entries: buildFullDiary(TEST_NOW.getTime()),
-	settings: buildSettings('Margaret Ellis-Featherstonehaugh '.repeat(6).trim()),
+	settings: buildSettings('Sample Patient-With-A-Longer-Name '.repeat(6).trim()),
 };
 
 /** The most symptoms that the summary shows at its regular density, with the longest names. */
